@@ -9,16 +9,15 @@ const screens = (platform) => ({
   ],
 });
 
+const node = { roots: ['<rootDir>/test'], transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] } };
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    {
-      displayName: 'node',
-      roots: ['<rootDir>/test'],
-      testMatch: ['<rootDir>/test/**/*.test.ts'],
-      transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-    },
+    { ...node, displayName: 'node', testMatch: ['<rootDir>/test/**/*.test.ts', '!**/*.real.test.ts'] },
     screens('android'),
     screens('ios'),
+    // These need a mirror of the upstreams, nginx, espeak-ng or ffmpeg.
+    { ...node, displayName: 'real', testMatch: ['<rootDir>/test/**/*.real.test.ts'] },
   ],
 };
