@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import * as v from 'valibot';
 import { AudioSourceSchema, type AudioSource } from '../../../src/catalog/audio-source';
 import { CATALOG_PATH, parseCatalog, type Catalog } from '../../../src/catalog/catalog';
-import type { PackEntry } from '../../../src/catalog/pack-entry';
+import { PackEntrySchema, type PackEntry } from '../../../src/catalog/pack-entry';
 import { readIfPresent, writeWhole } from '../disk';
 import { writePackFiles, type PackDraft } from './pack-files';
 
