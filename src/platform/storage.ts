@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { StorageFullError } from '../core/ports/errors';
 import type { StoragePort } from '../core/ports/storage';
 
@@ -10,6 +11,7 @@ function rethrow(error: Error): never {
 }
 
 export const storage: StoragePort = {
+  needsSpareCopy: Platform.OS === 'android',
   get: (key) => AsyncStorage.getItem(key),
   getMany: async (keys) => (await AsyncStorage.multiGet(keys)).map(([, value]) => value ?? null),
   keys: async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),

@@ -16,6 +16,8 @@ const bulkKeys = (prefix: string): Promise<string[]> =>
   ) as Promise<string[]>;
 
 export const storage: StoragePort = {
+  needsSpareCopy: false,
+
   get: async (key) => (isBulk(key) ? ((await get<string>(key, database)) ?? null) : localStorage.getItem(key)),
 
   async getMany(keys) {

@@ -44,6 +44,7 @@ function open(data: Map<string, string>, tabs: Set<Set<Listener>>) {
   }
 
   return {
+    needsSpareCopy: false,
     get: async (key: string) => (await getMany([key]))[0],
     getMany,
     keys: (prefix: string) => operate('reads', () => [...data.keys()].filter((key) => key.startsWith(prefix))),

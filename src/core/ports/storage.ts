@@ -6,6 +6,8 @@ export const BULK_PREFIX = 'bulk/';
 
 /** Texts by key: settings and the reader's records. A write rejects with `StorageFullError` when there is no room. */
 export interface StoragePort {
+  /** True on Android, where AsyncStorage deletes a database that fails to open. */
+  readonly needsSpareCopy: boolean;
   get(key: string): Promise<string | null>;
   getMany(keys: readonly string[]): Promise<(string | null)[]>;
   keys(prefix: string): Promise<string[]>;

@@ -1,0 +1,4 @@
+export interface IdsPort {
+  /** A random UUID. */
+  next(): string;
+}

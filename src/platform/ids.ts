@@ -1,0 +1,4 @@
+import { randomUUID } from 'expo-crypto';
+import type { IdsPort } from '../core/ports/ids';
+
+export const ids: IdsPort = { next: randomUUID };
