@@ -1,0 +1,14 @@
+import { createTurns, type InTurn } from '../records/saving';
+
+export type InTurnFor = <T>(key: string, task: () => Promise<T>) => Promise<T>;
+
+/** Runs tasks of the same key one at a time. */
+export function createKeyedTurns(): InTurnFor {
+  const queues = new Map<string, { inTurn: InTurn; length: number }>();
+  return (key, task) => {
+    const queue = queues.get(key) ?? { inTurn: createTurns(), length: 0 };
+    queues.set(key, queue);
+    queue.length++;
+    return queue.inTurn(task).finally(() => --queue.length === 0 && queues.delete(key));
+  };
+}
