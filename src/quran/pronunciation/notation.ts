@@ -1,0 +1,49 @@
+// What the scripts write from: a word's phonemes, with the few extra symbols that spelling needs.
+import { leansBack, opensArticle } from './edges';
+import { has, WASL } from './letters';
+import { isVowel } from './phonemes';
+import type { RecitedWord, Sound, TajweedRule } from './recited-word';
+import { isDisjoined } from './spelling';
+import { HEAVY_L, HELD, JOINT, LEANS, STOP } from './symbols';
+
+const HELD_RULES: readonly TajweedRule[] = ['madd_munfasil', 'madd_muttasil', 'madd_6'];
+
+/** The sound that readers expect a hyphen after: the article's l, or a consonant that closes the word before. */
+function jointOf(word: RecitedWord, leans: boolean): number {
+  if (word.lamOfAllah) return -1;
+  if (leans) return 0;
+  const wasl = word.letters.findIndex(({ char }) => char === WASL);
+  const lam = word.letters[wasl + 1];
+  if (wasl < 0 || !opensArticle(word, wasl) || has(lam, 'shadda')) return -1;
+  return word.sounds.findIndex(({ letter }) => letter === lam);
+}
+
+/** One symbol for each of the word's sounds. */
+export function symbolsOf({ sounds, rules, lamOfAllah }: RecitedWord, before?: Sound): string[] {
+  const lam = lamOfAllah
+    ? sounds.findIndex(({ phoneme, letter }) => phoneme === 'ā' && letter === lamOfAllah) - 2
+    : NaN;
+  const heavy = !!lamOfAllah && (sounds[lam - 1] ?? before)?.phoneme !== 'i';
+  return sounds.map(({ phoneme, letter }, index) => {
+    if (heavy && (index === lam || index === lam + 1)) return HEAVY_L;
+    const held = HELD[phoneme];
+    return held && rules.some(({ rule, start }) => start === letter.start && HELD_RULES.includes(rule))
+      ? held
+      : phoneme;
+  });
+}
+
+/** The notation of each word of a verse, or of a word said alone. */
+export const notationOf = (words: readonly RecitedWord[]): string[] =>
+  words.map((word, position) => {
+    const previous: RecitedWord | undefined = words[position - 1];
+    const leans = !word.started && leansBack(word);
+    const joint = jointOf(word, leans);
+    const spelledOut = isDisjoined(word);
+    const symbols = symbolsOf(word, previous?.sounds[previous.sounds.length - 1]).map((symbol, index) => {
+      const next: Sound | undefined = word.sounds[index + 1];
+      if (spelledOut && next && next.letter !== word.sounds[index].letter) return `${symbol} `;
+      return index === joint && !isVowel(next?.phoneme) ? symbol + JOINT : symbol;
+    });
+    return (leans ? LEANS : '') + symbols.join('') + (word.stopped && position < words.length - 1 ? STOP : '');
+  });

@@ -1,0 +1,24 @@
+// prettier-ignore
+export const SCRIPT_IDS = [
+  'latin', 'scholarly', 'kannada', 'devanagari', 'bengali', 'gujarati', 'telugu', 'malayalam', 'tamil', 'cyrillic',
+] as const;
+
+export type ScriptId = (typeof SCRIPT_IDS)[number];
+
+const SCRIPT_OF_LANGUAGE: Partial<Record<string, ScriptId>> = {
+  kn: 'kannada',
+  hi: 'devanagari',
+  mr: 'devanagari',
+  bn: 'bengali',
+  gu: 'gujarati',
+  te: 'telugu',
+  ml: 'malayalam',
+  ta: 'tamil',
+  ru: 'cyrillic',
+  uk: 'cyrillic',
+  kk: 'cyrillic',
+};
+
+/** The script that the reader chose or, until then, that of the interface language. */
+export const scriptFor = (chosen: string | null, uiLanguage: string): ScriptId =>
+  SCRIPT_IDS.find((id) => id === chosen) ?? SCRIPT_OF_LANGUAGE[uiLanguage] ?? 'latin';
