@@ -1,0 +1,56 @@
+import type { Bookmarks } from '../bookmark/bookmark';
+import { StorageFullError } from '../ports/errors';
+import { onePerVerse } from '../records/favourites';
+import type { StoredValue } from '../records/stored-value';
+import type { Contents } from './contents';
+import { mergeNotes } from './merge-notes';
+import { PLACES, sameJson } from './own-format';
+import { storedState, type BackupStores } from './stores';
+
+/** What of a file would change the device. */
+export interface ImportPlan extends Contents {
+  /** The device has no records of its own, as a new phone has none. */
+  readonly isRestore: boolean;
+}
+
+function newPlaces(file: Partial<Bookmarks>, here: Bookmarks, isRestore: boolean): Partial<Bookmarks> {
+  const taken = PLACES.filter((name) => {
+    const [theirs, ours] = [file[name], here[name]];
+    if (!theirs || !ours) return Boolean(theirs);
+    return theirs.verseKey !== ours.verseKey && (isRestore || theirs.updatedAt > ours.updatedAt);
+  });
+  return Object.fromEntries(taken.map((name) => [name, file[name]]));
+}
+
+/** Changes nothing. */
+export async function planImport({ records, ...stores }: BackupStores, file: Contents): Promise<ImportPlan> {
+  const favourited = new Set((await records.favourites.list()).map(({ verseKey }) => verseKey));
+  const favourites = onePerVerse(file.favourites).filter(({ verseKey }) => !favourited.has(verseKey));
+  const { notes, remarks } = await mergeNotes(records.notes, file.notes);
+  const isRestore = favourited.size + (await records.notes.list()).length === 0 && favourites.length + notes.length > 0;
+  const settings = await storedState(stores.settings);
+  return {
+    isRestore,
+    favourites,
+    notes,
+    bookmark: newPlaces(file.bookmark, await storedState(stores.bookmark), isRestore),
+    settings: sameJson({ ...settings, ...file.settings }, settings) ? {} : file.settings,
+    remarks: [...file.remarks, ...remarks],
+  };
+}
+
+async function change<T>(stored: StoredValue<T>, changes: Partial<T>): Promise<void> {
+  if (Object.keys(changes).length === 0) return;
+  const result = await stored.update((current) => ({ ...current, ...changes }));
+  if (result !== 'saved') throw result === 'full' ? new StorageFullError() : new Error('The change was not saved');
+}
+
+/** Adds a file's records and removes none. After a failure, running it again adds the rest. */
+export async function applyImport(stores: BackupStores, file: Contents, withSettings: boolean): Promise<void> {
+  // Another tab may have changed the records since the reader saw the plan.
+  const plan = await planImport(stores, file);
+  await change(stores.bookmark, plan.bookmark);
+  await stores.records.notes.add(plan.notes);
+  await stores.records.favourites.add(plan.favourites);
+  if (withSettings) await change(stores.settings, plan.settings);
+}
