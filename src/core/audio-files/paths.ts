@@ -1,0 +1,12 @@
+import { audioFileName } from '../../catalog/audio-source';
+import { surahOf, type VerseKey } from '../../quran/verse-key';
+
+export const CACHE_FOLDER = 'audio-cache';
+
+export const sourceFolder = (sourceId: string): string => `audio/${sourceId}`;
+
+/** A folder for each surah, since listing and deleting block the phone for as long as they take. */
+export const surahFolder = (sourceId: string, surah: number): string => `${sourceFolder(sourceId)}/${surah}`;
+
+export const downloadedPath = (sourceId: string, verse: VerseKey): string =>
+  `${surahFolder(sourceId, surahOf(verse))}/${audioFileName(verse)}`;

@@ -1,0 +1,106 @@
+import { audioPath } from '../../catalog/audio-source';
+import { sum } from '../../quran/numbers';
+import { failureOf } from '../downloads/failure';
+import type { Backend } from '../downloads/request';
+import { createTransfer, PART_SUFFIX } from '../downloads/transfer';
+import { createKeyedTurns } from '../downloads/turns';
+import type { FilesPort, FileUri } from '../ports/files';
+import { CACHE_FOLDER, downloadedPath } from './paths';
+import { silentWav } from './silent-wav';
+import type { Sound } from './sound';
+
+export const CACHE_LIMITS = { bytes: 40_000_000, files: 120 };
+
+export interface SoundFiles {
+  /** A downloaded recording, or else one fetched into the cache, where it stays at least until it is released. */
+  open(sound: Sound, signal: AbortSignal): Promise<FileUri>;
+  /** Drops a cached copy that would not play, so that a retry fetches it anew. */
+  discard(sound: Sound): void;
+}
+
+const pathOf = (name: string): string => `${CACHE_FOLDER}/${name}`;
+
+export function createSoundFiles(ports: Backend & { files: FilesPort }): SoundFiles {
+  const { files } = ports;
+  const transfer = createTransfer(ports);
+  const inTurn = createKeyedTurns();
+  /** Bytes by name, the least recently used first. */
+  let sizes = new Map<string, number>();
+  const inUse: string[] = [];
+
+  function remove(name: string): Promise<void> {
+    sizes.delete(name);
+    return inTurn(name, () => files.remove(pathOf(name))).catch(() => {});
+  }
+
+  async function shrinkTo(limits: typeof CACHE_LIMITS): Promise<void> {
+    for (const name of [...sizes.keys()]) {
+      if (sizes.size <= limits.files && sum([...sizes.values()]) <= limits.bytes) return;
+      if (!inUse.includes(name)) await remove(name);
+    }
+  }
+
+  async function countEarlierFiles(): Promise<void> {
+    const earlier = new Map<string, number>();
+    for (const name of await files.list(CACHE_FOLDER)) earlier.set(name, (await files.size(pathOf(name))) ?? 0);
+    sizes = new Map([...earlier, ...sizes]);
+  }
+
+  async function write(sound: Sound, signal: AbortSignal): Promise<number> {
+    const to = pathOf(sound.id);
+    try {
+      if (sound.kind === 'recording')
+        return await transfer({ from: audioPath(sound.sourceId, sound.verse), to, signal });
+      const present = await files.size(to);
+      if (present) return present;
+      const bytes = silentWav(sound.lengthMs);
+      await files.remove(to + PART_SUFFIX);
+      await files.append(to + PART_SUFFIX, bytes);
+      await files.move(to + PART_SUFFIX, to);
+      return bytes.length;
+    } catch (error) {
+      await files.remove(to + PART_SUFFIX);
+      throw error;
+    }
+  }
+
+  async function store(sound: Sound, signal: AbortSignal): Promise<void> {
+    const attempt = (): Promise<number> => inTurn(sound.id, () => write(sound, signal));
+    const size = await attempt().catch(async (error: unknown) => {
+      if (failureOf(error) !== 'storage-full') throw error;
+      await counted;
+      await shrinkTo({ bytes: 0, files: 0 });
+      return attempt();
+    });
+    sizes.delete(sound.id);
+    sizes.set(sound.id, size);
+    void shrinkTo(CACHE_LIMITS);
+  }
+
+  const counted = countEarlierFiles().catch(() => {});
+
+  return {
+    async open(sound, signal) {
+      const downloaded = sound.kind === 'recording' && downloadedPath(sound.sourceId, sound.verse);
+      if (downloaded && (await files.size(downloaded))) return files.openUri(downloaded);
+
+      inUse.push(sound.id);
+      const letGo = (): void => void inUse.splice(inUse.indexOf(sound.id), 1);
+      try {
+        await store(sound, signal);
+        const file = await files.openUri(pathOf(sound.id));
+        return {
+          uri: file.uri,
+          release() {
+            file.release();
+            letGo();
+          },
+        };
+      } catch (error) {
+        letGo();
+        throw error;
+      }
+    },
+    discard: ({ id }) => void remove(id),
+  };
+}
