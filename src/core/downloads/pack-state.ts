@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Catalog } from '../../catalog/catalog';
-import { PackEntrySchema, type PackEntry } from '../../catalog/pack-entry';
+import { PackEntrySchema, type PackEntry, type PackKind } from '../../catalog/pack-entry';
 import { FAILURES, type Failure } from './failure';
 
 export type PackRef = Pick<PackEntry, 'kind' | 'id'>;
@@ -29,7 +29,7 @@ export interface PackState extends PackRecord {
 /** By `packKey`. A pack that was never asked for, or was removed, is absent. */
 export type PacksState = Readonly<Record<string, PackState>>;
 
-const STATUS_AFTER: Partial<Record<Failure, PackStatus>> = {
+export const STATUS_AFTER: Partial<Record<Failure, PackStatus>> = {
   offline: 'waiting',
   cancelled: 'paused',
   unavailable: 'unavailable',
@@ -48,8 +48,11 @@ export function statusOf(record: PackRecord, running: boolean): PackStatus {
 }
 
 /** The packs of a kind that can be opened. */
-export const installedPacks = (packs: PacksState, kind: PackEntry['kind']): PackEntry[] =>
+export const installedPacks = (packs: PacksState, kind: PackKind): PackEntry[] =>
   Object.values(packs).flatMap(({ installed }) => (installed?.kind === kind ? [installed] : []));
+
+export const packsOfKind = (catalog: Catalog | undefined, kind: PackKind): PackEntry[] =>
+  catalog?.packs.filter((entry) => entry.kind === kind) ?? [];
 
 export const findPack = (catalog: Catalog | undefined, { kind, id }: PackRef): PackEntry | undefined =>
   catalog?.packs.find((entry) => entry.kind === kind && entry.id === id);

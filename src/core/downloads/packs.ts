@@ -121,7 +121,14 @@ export function createPacks(options: Options): Packs {
     }
   }
 
-  const loaded = load().then(resumeWanted);
+  /** An app that was killed just as a pack became ready leaves the old version behind. */
+  function tidyReady(): void {
+    for (const [key, { entry, status }] of Object.entries(state.getState())) {
+      if (status === 'ready') void inTurn(key, () => tidy(entry, entry));
+    }
+  }
+
+  const loaded = load().then(tidyReady).then(resumeWanted);
   onReconnect(options, resumeWanted);
   const reader = createPackReader({ files, loaded, onLost, installed: (ref) => stateOf(ref)?.installed });
   return { ...state, ...reader, loaded, download, resume, cancel, remove };
