@@ -38,6 +38,7 @@ export function createPacks(options: Options): Packs {
   const { state, load, record, report } = createPackStore(storage);
   const jobs = new Map<string, { version: number; controller: AbortController; done: Promise<void> }>();
   const inTurn = createKeyedTurns();
+  let reconnects = 0;
   const stateOf = (ref: PackRef) => packState(state.getState(), ref);
   // Files that cannot be removed now go the next time that the pack is tidied.
   const tidy = (entry: PackEntry, keep?: PackEntry) => tidyPack(files, entry, keep).catch(() => {});
@@ -52,8 +53,11 @@ export function createPacks(options: Options): Packs {
     const key = packKey(entry);
     const onProgress = (bytes: number) =>
       signal.aborted || report(key, { progress: Math.min(1, Math.floor((100 * bytes) / wireBytes(entry)) / 100 || 0) });
+    const reconnectsBefore = reconnects;
     const failure: Failure | void = await installPack(options, entry, { signal, onProgress }).catch(failureOf);
     if (signal.aborted) return;
+    // The network came back just as this was giving up, and will not say so again.
+    if (failure && isNetworkFailure(failure) && reconnects > reconnectsBefore) return run(entry, signal);
     if (failure && !isNetworkFailure(failure)) await tidy(entry, stateOf(entry)?.installed);
     if (signal.aborted) return;
     jobs.delete(key);
@@ -116,6 +120,7 @@ export function createPacks(options: Options): Packs {
   }
 
   function resumeWanted(): void {
+    reconnects++;
     for (const { entry, status, failure } of Object.values(state.getState())) {
       if (status === 'waiting' || (status === 'failed' && isNetworkFailure(failure))) void resume(entry);
     }
