@@ -85,6 +85,12 @@ export const has = (letter: Letter | undefined, mark: keyof typeof MARK): boolea
 /** The mushaf leaves both vowel and sukun off a consonant that is hidden or merged. */
 export const isBare = (letter: Letter): boolean => !letter.vowel && !has(letter, 'sukun');
 
+/** Where a letter's last, vowelless sound is written: the n of a tanwin is only its mark. */
+export const closingPart = ({ tanwin, marks, start, end }: Letter): Pick<Letter, 'start' | 'end'> => ({
+  start: tanwin ? start + 1 + marks.search(VOWEL) : start,
+  end,
+});
+
 export const consonantOf = ({ char }: Letter): Consonant | undefined =>
   char === 'ة' ? 't' : CONSONANT_OF[char as keyof typeof CONSONANT_OF];
 

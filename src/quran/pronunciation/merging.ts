@@ -1,5 +1,5 @@
 // What a vowelless consonant becomes before the next sound: merged, hidden, turned into m, or left clear.
-import { has, isBare, type Letter } from './letters';
+import { closingPart, has, isBare } from './letters';
 import { isOneOf, isVowel, SAKTA, type Phoneme } from './phonemes';
 import { markRule, type RecitedWord, type Sound, type TajweedRule } from './recited-word';
 import { isDisjoined } from './spelling';
@@ -39,12 +39,6 @@ function changeOfOther({ word, sound, nextWord, next }: Meeting): Change | undef
   return [next.phoneme, isOneOf('lq', sound.phoneme) ? 'idgham_mutaqaribayn' : 'idgham_mutajanisayn'];
 }
 
-/** Of a letter with a tanwin, only the marks are the n. */
-const writtenPart = ({ tanwin, start, end }: Letter): Pick<Letter, 'start' | 'end'> => ({
-  start: tanwin ? start + 1 : start,
-  end,
-});
-
 function meet(meeting: Meeting): void {
   const { word, sound, nextWord, next } = meeting;
   const changeOf = sound.phoneme === 'n' ? changeOfNun : sound.phoneme === 'm' ? changeOfMim : changeOfOther;
@@ -53,7 +47,7 @@ function meet(meeting: Meeting): void {
 
   const [becomes, rule] = change;
   sound.phoneme = becomes;
-  if (rule) markRule(word, rule, writtenPart(sound.letter));
+  if (rule) markRule(word, rule, closingPart(sound.letter));
   if (rule === 'idgham_ghunnah' || rule === 'idgham_shafawi') {
     next.phoneme = becomes;
     nextWord.rules.push({ rule, start: next.letter.start, end: next.letter.end, carried: true });

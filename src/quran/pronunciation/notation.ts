@@ -2,7 +2,7 @@
 import { leansBack, opensArticle } from './edges';
 import { has, WASL } from './letters';
 import { isVowel } from './phonemes';
-import type { RecitedWord, Sound, TajweedRule } from './recited-word';
+import { lastSound, type RecitedWord, type Sound, type TajweedRule } from './recited-word';
 import { isDisjoined } from './spelling';
 import { HEAVY_L, HELD, JOINT, LEANS, STOP } from './symbols';
 
@@ -18,14 +18,20 @@ function jointOf(word: RecitedWord, leans: boolean): number {
   return word.sounds.findIndex(({ letter }) => letter === lam);
 }
 
+/** Where the doubled l of the name of Allah starts, if it is heavy. */
+function heavyLam({ sounds, lamOfAllah }: RecitedWord, previous: RecitedWord | undefined): number | undefined {
+  if (!lamOfAllah) return undefined;
+  const at = sounds.findIndex(({ phoneme, letter }) => phoneme === 'ā' && letter === lamOfAllah) - 2;
+  const before = at > 0 ? sounds[at - 1] : previous && lastSound(previous);
+  return before?.phoneme === 'i' ? undefined : at;
+}
+
 /** One symbol for each of the word's sounds. */
-export function symbolsOf({ sounds, rules, lamOfAllah }: RecitedWord, before?: Sound): string[] {
-  const lam = lamOfAllah
-    ? sounds.findIndex(({ phoneme, letter }) => phoneme === 'ā' && letter === lamOfAllah) - 2
-    : NaN;
-  const heavy = !!lamOfAllah && (sounds[lam - 1] ?? before)?.phoneme !== 'i';
+export function symbolsOf(word: RecitedWord, previous?: RecitedWord): string[] {
+  const { sounds, rules } = word;
+  const heavy = heavyLam(word, previous);
   return sounds.map(({ phoneme, letter }, index) => {
-    if (heavy && (index === lam || index === lam + 1)) return HEAVY_L;
+    if (index === heavy || index - 1 === heavy) return HEAVY_L;
     const held = HELD[phoneme];
     return held && rules.some(({ rule, start }) => start === letter.start && HELD_RULES.includes(rule))
       ? held
@@ -36,11 +42,10 @@ export function symbolsOf({ sounds, rules, lamOfAllah }: RecitedWord, before?: S
 /** The notation of each word of a verse, or of a word said alone. */
 export const notationOf = (words: readonly RecitedWord[]): string[] =>
   words.map((word, position) => {
-    const previous: RecitedWord | undefined = words[position - 1];
     const leans = !word.started && leansBack(word);
     const joint = jointOf(word, leans);
     const spelledOut = isDisjoined(word);
-    const symbols = symbolsOf(word, previous?.sounds[previous.sounds.length - 1]).map((symbol, index) => {
+    const symbols = symbolsOf(word, words[position - 1]).map((symbol, index) => {
       const next: Sound | undefined = word.sounds[index + 1];
       if (spelledOut && next && next.letter !== word.sounds[index].letter) return `${symbol} `;
       return index === joint && !isVowel(next?.phoneme) ? symbol + JOINT : symbol;

@@ -27,7 +27,8 @@ export function alphabet({ vowels, habits, ...script }: Alphabet): Script {
     for (let at = 0; at < notation.length; at++) {
       const symbol = notation[at];
       // Everyone starts a word's first vowel with a hamza unasked.
-      if (symbol === 'ʾ' && (at === 0 || isOneOf(`${JOINT} `, notation[at - 1]))) continue;
+      const opensWord = at === 0 || isOneOf(`${JOINT} `, notation[at - 1]);
+      if (symbol === 'ʾ' && opensWord && notation.length > 1) continue;
       const spelling = spellings[symbol] ?? spellings[plain(symbol)] ?? punctuation(symbol, '-');
       // The s and h of "as-haab" must not read as "sh".
       text += last && digraphs.has(last + spelling) ? `-${spelling}` : spelling;

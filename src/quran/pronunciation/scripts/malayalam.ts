@@ -19,8 +19,8 @@ export const malayalam = abugida({
   doubled: { r: 'ർ', ṣ: 'സ്', ṭ: 'ത്' },
   joint: ' ',
   habits: [
+    // An anusvara needs a vowel before it.
+    [/(^|്|[ൻർൽ‘’\u200c])ം/g, '$1മ്'],
     [/\u200c(?![അ-ഹ])/g, ''],
-    // An anusvara cannot open a word, even one that leans on the word before.
-    [/^ം/, 'മ്'],
   ],
 });
