@@ -64,6 +64,8 @@ export function readItems<T>(items: unknown, schema: v.GenericSchema<unknown, T>
   });
 }
 
+export const NumberSchema = v.union([v.number(), v.pipe(v.string(), v.digits(), v.transform(Number))]);
+
 export const MillisecondsSchema = v.pipe(
   v.number(),
   v.transform((ms) => new Date(ms).toJSON()),

@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 import { VerseKeySchema } from '../../catalog/fields';
+import { PAGES } from '../../quran/divisions';
 import { BookmarkSchema, type Bookmarks } from '../bookmark/bookmark';
 import { NoteSchema } from '../records/note';
 import { SettingsSchema } from '../settings/settings';
-import { BackupError, IsoTimeSchema, isObject, leftOut, readItems, startContents } from './contents';
+import { BackupError, IsoTimeSchema, isObject, leftOut, NumberSchema, readItems, startContents } from './contents';
 import type { Contents, FileFormat, JsonObject } from './contents';
 import { addNote } from './imported-notes';
 
@@ -20,7 +21,10 @@ const FileNoteSchema = v.object({
   createdAt: IsoTimeSchema,
   updatedAt: IsoTimeSchema,
 });
-const PlaceSchema = v.object({ ...BookmarkSchema.entries, updatedAt: IsoTimeSchema });
+const PlaceSchema = v.pipe(
+  v.object({ ...BookmarkSchema.entries, page: v.optional(v.unknown()), updatedAt: IsoTimeSchema }),
+  v.transform((place) => ({ ...place, page: PAGES.of(place.verseKey) })),
+);
 
 export const sameJson = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
 
@@ -45,8 +49,8 @@ export const ownFormat: FileFormat = {
   recognises: (file) => file.format === FORMAT,
 
   read(file) {
-    if (typeof file.version !== 'number') throw new BackupError('damaged');
-    if (file.version > VERSION) throw new BackupError('newer');
+    if (!v.is(NumberSchema, file.version)) throw new BackupError('damaged');
+    if (Number(file.version) > VERSION) throw new BackupError('newer');
     const parts = ['format', 'version', 'exportedAt', 'settings', 'bookmark', 'favourites', 'notes'];
     const contents = startContents(file, parts);
     for (const note of readItems(file.notes, FileNoteSchema, contents)) addNote(contents, note);

@@ -11,6 +11,7 @@ import {
   leftOut,
   listOf,
   MillisecondsSchema,
+  NumberSchema,
   readItems,
   startContents,
   type FileFormat,
@@ -32,9 +33,9 @@ const TimeSchema = v.union([LocalTimeSchema, IsoTimeSchema]);
 
 const BookmarkSchema = v.pipe(
   v.object({
-    cn: v.number(),
-    fvn: v.number(),
-    tvn: v.nullish(v.number()),
+    cn: NumberSchema,
+    fvn: NumberSchema,
+    tvn: v.nullish(NumberSchema),
     dt: v.optional(v.unknown()),
     nt: v.nullish(v.string(), ''),
   }),

@@ -1,7 +1,15 @@
 import * as v from 'valibot';
 import { PAGES } from '../../quran/divisions';
 import { verseKey, type VerseKey } from '../../quran/verse-key';
-import { IsoTimeSchema, isObject, listOf, MillisecondsSchema, readItems, startContents } from './contents';
+import {
+  IsoTimeSchema,
+  isObject,
+  listOf,
+  MillisecondsSchema,
+  NumberSchema,
+  readItems,
+  startContents,
+} from './contents';
 import type { Contents, FileFormat } from './contents';
 import { addNote, foreignNote } from './imported-notes';
 
@@ -11,16 +19,16 @@ const IdSchema = v.pipe(v.union([v.number(), v.string()]), v.transform(String));
 const TagSchema = v.object({ id: IdSchema, name: v.string() });
 
 const TimestampSchema = v.pipe(
-  v.number(),
+  NumberSchema,
   v.transform((time) => (time > LAST_IN_SECONDS ? time : time * 1000)),
   MillisecondsSchema,
 );
 
 const PlaceSchema = v.pipe(
   v.object({
-    sura: v.nullish(v.number(), 0),
-    ayah: v.nullish(v.number(), 0),
-    page: v.nullish(v.number(), 0),
+    sura: v.nullish(NumberSchema, 0),
+    ayah: v.nullish(NumberSchema, 0),
+    page: v.nullish(NumberSchema, 0),
     timestamp: v.nullish(v.union([TimestampSchema, IsoTimeSchema])),
     tags: v.nullish(v.array(IdSchema), []),
   }),

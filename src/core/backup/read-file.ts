@@ -9,6 +9,9 @@ export const MAX_FILE_MEGABYTES = 100;
 
 const FORMATS = [ownFormat, quranApp, quranForAndroid];
 
+/** Empty, starting as an object does, or holding a name that one of the formats has. */
+const ONCE_A_BACKUP = /^\s*(\{|$)|"(favourites|bookmarks)"/;
+
 function textOf(bytes: Uint8Array): string {
   try {
     // With `stream`, a file cut off within a letter is found to be damaged below, and not blamed on its encoding.
@@ -22,7 +25,7 @@ function jsonOf(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw new BackupError(/^\s*(\{|$)/.test(text) ? 'damaged' : 'foreign');
+    throw new BackupError(ONCE_A_BACKUP.test(text) ? 'damaged' : 'foreign');
   }
 }
 

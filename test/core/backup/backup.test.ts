@@ -120,6 +120,7 @@ test.each([
   ['newer', () => ({ version: 2, bookmarks: [{ cn: 1, fvn: 1 }] })],
   ['notText', (json) => Buffer.from(`\ufeff${json}`, 'utf16le')],
   ['notText', (json) => Buffer.from(json, 'latin1')],
+  ['damaged', (json) => `// Mine\n${json}`],
   ['foreign', () => 'sura,ayah\n1,1'],
   ['foreign', () => ({ name: 'a package', version: 1, tags: ['one'] })],
   ['foreign', () => ({ bookmarks: [{ url: 'https://example.org' }] })],

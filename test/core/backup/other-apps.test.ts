@@ -85,6 +85,10 @@ describe('QuranApp', () => {
     await expectHarmlessAgain(device, withOne({ nt: 'Old' }));
   });
 
+  test('numbers in quotes are read', async () => {
+    expect((await planOf(withOne({ cn: '2', fvn: '5', tvn: '5' }))).favourites[0].verseKey).toBe('2:5');
+  });
+
   test('a time in Arabic digits is read', async () => {
     expect((await planOf(withOne({ dt: '٢٠٢٤-٠٣-٠٩ ٢١:٠٥:٠٠' }))).favourites[0].createdAt).toBe(evening);
   });
