@@ -1,0 +1,102 @@
+import { HIZBS, JUZS, PAGES } from '../../../quran/divisions';
+import { parseVerseKey, verseKey, verseOf, type VerseKey } from '../../../quran/verse-key';
+import { DISTANCE, knowName, nameDistance, readName } from './names';
+import { NAMED_VERSES } from './other-names';
+import { readReference, unitsByWord, type Reference, type Unit } from './reference';
+import { createSurahFinder, listed, type SurahNames } from './surah-finder';
+
+export interface Place {
+  unit: Unit;
+  /** Which surah, verse, juz, hizb or page. */
+  number: number;
+  /** The verse that it opens. */
+  key: VerseKey;
+}
+
+export interface Places {
+  places: Place[];
+  surahs: Place[];
+  /** The query is a reference, valid or not, and so no text to look for. */
+  isReference: boolean;
+  /** The place to open unasked, since no further digit could make the query mean another. */
+  jump?: Place;
+}
+
+/** What the interface language calls things. */
+export interface Vocabulary {
+  surahNames: readonly SurahNames[];
+  unitWords: Partial<Record<Unit, string>>;
+}
+
+export type PlaceFinder = (query: string) => Places;
+
+const DIVISIONS = { juz: JUZS, hizb: HIZBS, page: PAGES };
+const DIVISION_UNITS = ['juz', 'hizb', 'page'] as const;
+const LONGEST_NAME = 60;
+const NO_PLACES: Places = { places: [], surahs: [], isReference: false };
+
+function placeOf(unit: Exclude<Unit, 'verse'>, number: number): Place[] {
+  const key =
+    unit === 'surah' ? verseKey(number, 1) : DIVISIONS[unit].has(number) && DIVISIONS[unit].firstVerse(number);
+  return key ? [{ unit, number, key }] : [];
+}
+
+function versePlace(surah: number, number: number): Place[] {
+  const key = verseKey(surah, number);
+  return key ? [{ unit: 'verse', number, key }] : [];
+}
+
+/** The places of a number, under each thing that it may count. */
+function counted(at: (number: number) => Place[], number: number, last: number | undefined, sure: boolean): Places {
+  const found = last === undefined || at(last).length > 0 ? at(number) : [];
+  const complete = last !== undefined || at(number * 10).length === 0;
+  return { places: found, surahs: [], isReference: true, jump: sure && complete ? found[0] : undefined };
+}
+
+function byNumbers({ units, numbers, last }: Reference): Places {
+  const [first, second] = numbers;
+  const division = DIVISION_UNITS.find((unit) => units.includes(unit));
+  if (numbers.length > (division ? 1 : 2)) return { ...NO_PLACES, isReference: true };
+  if (division) return counted((number) => placeOf(division, number), first, last, true);
+  if (second !== undefined) return counted((number) => versePlace(first, number), second, last, true);
+  const places = units.length > 0 ? [] : DIVISION_UNITS.flatMap((unit) => placeOf(unit, first));
+  return { places, surahs: placeOf('surah', first), isReference: units.length > 0 };
+}
+
+export function createPlaceFinder({ surahNames, unitWords }: Vocabulary): PlaceFinder {
+  const unitOf = unitsByWord(unitWords);
+  const findSurahs = createSurahFinder(surahNames);
+  const namedVerses = Object.entries(NAMED_VERSES).map(([key, names]) => ({
+    key: parseVerseKey(key) as VerseKey,
+    names: listed(names).map(knowName),
+  }));
+
+  function byNameAndNumbers({ name, numbers, last }: Reference): Places {
+    const near = numbers.length <= 2 ? findSurahs(readName(name)) : [];
+    const nearest = near.filter(({ distance }) => distance < near[0].distance + 1).map(({ surah }) => surah);
+    if (nearest.length === 0) return NO_PLACES;
+    if (numbers.length === 2)
+      return counted((verse) => versePlace(numbers[0], verse), numbers[1], last, nearest.includes(numbers[0]));
+    const close = near[0].distance <= DISTANCE.close;
+    const at = (verse: number): Place[] => nearest.flatMap((surah) => versePlace(surah, verse));
+    return { ...counted(at, numbers[0], last, close && nearest.length === 1), isReference: close };
+  }
+
+  function byName(query: string, name: string): Places {
+    const whole = readName(query);
+    const places = namedVerses
+      .filter(({ names }) => names.some((known) => nameDistance(whole, known) <= DISTANCE.close))
+      .map(({ key }): Place => ({ unit: 'verse', number: verseOf(key), key }));
+    const near = findSurahs(name && name !== query ? readName(name) : whole);
+    return { places, surahs: near.flatMap(({ surah }) => placeOf('surah', surah)), isReference: false };
+  }
+
+  return (query) => {
+    const reference = readReference(query, unitOf);
+    const { name, numbers, nameFirst } = reference;
+    // "7 cows" is text to look for, where "cow 7" is a verse.
+    if (name.length > LONGEST_NAME || (name && !nameFirst && numbers.length === 1)) return NO_PLACES;
+    if (numbers.length === 0) return byName(query, name);
+    return name ? byNameAndNumbers(reference) : byNumbers(reference);
+  };
+}

@@ -1,0 +1,71 @@
+/** Names by which surahs are also well known: their older titles, and the words they open with. */
+export const OTHER_NAMES: Readonly<Record<number, string>> = {
+  1: "Al-Hamd, Umm al-Kitab, Umm al-Qur'an, الحمد, أم الكتاب, أم القرآن",
+  3: 'Al-Imran, عمران',
+  9: "Bara'ah, براءة",
+  17: "Bani Isra'il, Subhan, بني إسرائيل",
+  21: 'Al-Anbiya',
+  32: 'Alif Lam Mim Sajdah',
+  35: "Al-Mala'ikah, الملائكة",
+  36: 'Yaseen, ياسين, يسين',
+  38: 'صاد',
+  40: "Al-Mu'min, المؤمن",
+  41: 'Ha Mim Sajdah, Ha Mim as-Sajdah, حم السجدة, حم سجدة',
+  45: "Ash-Shari'ah, الشريعة",
+  47: 'Al-Qital, القتال',
+  50: 'قاف',
+  58: 'Al-Mujadalah',
+  60: 'Al-Mumtahinah',
+  62: 'Al-Jumah',
+  67: 'Tabarak, Tabaraka, تبارك',
+  68: 'Nun, نون',
+  76: 'Ad-Dahr, Hal Ata, الدهر',
+  78: "'Amma, عم",
+  83: 'At-Tatfif, التطفيف',
+  94: 'Al-Inshirah, Alam Nashrah, الانشراح, ألم نشرح',
+  96: 'Iqra, اقرأ',
+  98: 'Lam Yakun, لم يكن',
+  99: 'Az-Zilzal, الزلزال',
+  105: 'Alam Tara',
+  106: "Li'ilafi",
+  111: 'Al-Lahab, Tabbat, اللهب, تبت',
+  112: 'At-Tawhid, التوحيد',
+};
+
+/** Other English renderings of the names than the interface's own. */
+// prettier-ignore
+export const OTHER_MEANINGS: Readonly<Record<number, string>> = {
+  1: 'Opener', 2: 'Heifer', 3: 'House of Imran', 5: 'Table Spread, Feast, Food', 6: 'Livestock', 7: 'Elevations',
+  8: 'Booty', 15: 'Rock, Rocky Tract, Stoneland', 17: 'Night Journey, Children of Israel', 25: 'Criterion, Standard',
+  28: 'Stories, Story, Narration', 30: 'Romans, Byzantines, Greeks', 32: 'Prostration, Adoration',
+  33: 'Clans, Confederates, Combined Forces, Allies', 34: 'Sheba', 35: 'Originator, Creator, Angels',
+  37: 'Those Drawn up in Ranks, Those Who Set the Ranks, Rangers', 38: 'Letter Sad', 39: 'Groups, Troops, Crowds, Throngs',
+  40: 'Forgiver, Believer', 41: 'Explained in Detail, Expounded', 42: 'Consultation, Counsel',
+  43: 'Ornaments of Gold, Gold Adornments', 45: 'Crouching, Kneeling', 46: 'Dunes, Wind-Curved Sandhills',
+  48: 'Victory, Conquest', 49: 'Inner Apartments, Rooms, Chambers', 50: 'Letter Qaf', 51: 'Winnowing Winds, Scatterers',
+  52: 'Mount, Mountain', 55: 'Beneficent, Most Merciful, Most Gracious, Compassionate', 56: 'Inevitable, Event',
+  58: 'Pleading Woman, Dispute', 59: 'Exile, Gathering, Banishment', 60: 'She That Is to Be Examined, Woman Tested',
+  61: 'Ranks, Battle Array, Row', 62: 'Friday, Congregation', 64: 'Mutual Disillusion, Mutual Loss and Gain',
+  66: 'Prohibition, Banning', 67: 'Sovereignty, Kingdom, Dominion', 69: 'Reality, Sure Truth',
+  70: 'Ascending Stairways, Ways of Ascent', 73: 'Enshrouded One, Enwrapped', 74: 'Cloaked One',
+  75: 'Resurrection, Rising of the Dead', 76: 'Man, Human, Time', 77: 'Emissaries, Those Sent Forth',
+  78: 'Announcement, Tidings, Great News', 79: 'Those Who Drag Forth, Snatchers, Extractors', 80: 'He Frowned',
+  81: 'Overthrowing, Folding Up', 82: 'Cleaving, Bursting Apart', 83: 'Defrauding, Defrauders, Cheats',
+  84: 'Splitting Open, Sundering', 85: 'Constellations, Mansions of the Stars', 86: 'Morning Star, Nightcomer, Night Visitor',
+  87: 'Most High', 88: 'Overwhelming', 89: 'Dawn', 90: 'City, Land', 93: 'Morning Hours, Forenoon, Morning Brightness',
+  94: 'Consolation, Relief, Solace, Expansion', 96: 'Clot, Clinging Form', 97: 'Power, Fate, Decree, Destiny',
+  98: 'Evidence, Clear Proof', 100: 'Chargers, Courser, Racers', 101: 'Calamity, Striking Hour',
+  102: 'Competition, Rivalry in World Increase', 103: 'Declining Day, Epoch, Time, Afternoon', 104: 'Traducer, Slanderer, Backbiter',
+  107: 'Almsgiving, Small Kindnesses, Assistance', 108: 'Abundance', 109: 'Disbelievers, Unbelievers',
+  110: 'Divine Support, Help, Succour', 111: 'Palm Fibre, Palm Fiber, Flame', 112: 'Sincerity, Purity, Unity', 113: 'Daybreak, Dawn',
+  114: 'Mankind, People, Men',
+};
+
+/** Verses that have a name of their own. */
+export const NAMED_VERSES: Readonly<Record<string, string>> = {
+  '2:255':
+    'Ayat al-Kursi, Ayatul Kursi, Ayat Kursi, Al-Kursi, Throne Verse, Verse of the Throne, آية الكرسي, آيت الكرسي',
+  '2:282': 'Ayat ad-Dayn, آية الدين',
+  '2:285': 'Amana ar-Rasul, Amanar Rasulu',
+  '24:35': 'Ayat an-Nur, Ayatun Nur, Light Verse, Verse of Light, آية النور',
+};

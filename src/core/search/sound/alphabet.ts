@@ -1,0 +1,18 @@
+/**
+ * The sounds that search tells apart, in the families that its index does not. Length, doubling, hamza and ayn are left
+ * out, and y and w count as i and u, since no two people write them alike.
+ */
+const FAMILIES = ['a', 'i', 'u', 'b', 'f', 'tṭ', 'dḍḏzẓ', 'j', 'sṣšṯ', 'hḫ', 'kq', 'ġ', 'r', 'l', 'm', 'n'];
+
+export const SOUNDS = FAMILIES.join('');
+export const FAMILY_OF = Array.from(SOUNDS, (sound) => FAMILIES.findIndex((family) => family.includes(sound)));
+export const FAMILY_BITS = 4;
+
+/** True of a vowel's place in `SOUNDS`, and of its family. */
+export const isVowel = (sound: number): boolean => sound < 3;
+
+// A recited sound is one byte: its place in `SOUNDS`, and these flags.
+export const SOUND_MASK = 31;
+export const ENDS_WORD = 32;
+/** It is also the first sound of the next word. */
+export const SHARED = 64;

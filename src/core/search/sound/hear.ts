@@ -1,0 +1,99 @@
+import { ENDS_WORD, FAMILY_OF, isVowel, SHARED, SOUND_MASK, SOUNDS } from './alphabet';
+import { romanise } from './romanise';
+import { OPTIONAL, SPELLINGS } from './spellings';
+
+/** What a difference between the typed and the recited costs. */
+export const COST = { slight: 1, likely: 2, vowel: 5, swap: 6, consonant: 8, wrong: 9 } as const;
+
+interface Spelling {
+  key: string;
+  /** The sounds that it stands for, as places in `SOUNDS`. */
+  sounds: number[];
+  /** The families of the sounds that it may stand for. */
+  families: number[];
+  /** By recited byte: the cost of taking this for it. */
+  costs: Uint8Array;
+  /** By recited byte: the cost of its not being typed after this. */
+  skips: Uint8Array;
+}
+
+/** One typed sound. */
+export interface Heard {
+  spelling: Spelling;
+  /** The cost of its not being recited. */
+  drop: number;
+}
+
+const placesOf = (sounds: string): number[] => Array.from(sounds, (sound) => SOUNDS.indexOf(sound));
+
+function byByte(costOf: (sound: number) => number): Uint8Array {
+  const costs = new Uint8Array(SHARED * 2);
+  for (let sound = 0; sound <= SOUND_MASK; sound++) costs[sound] = costOf(sound);
+  return costs.copyWithin(ENDS_WORD, 0, ENDS_WORD).copyWithin(SHARED, 0, SHARED);
+}
+
+function describe(key: string, last: boolean): Spelling {
+  const [sure, maybe = ''] = SPELLINGS[key].split('/');
+  const sounds = placesOf(sure);
+  // A feminine ending is h at a stop and t elsewhere.
+  const likely = placesOf(last && (key === 'h' || key === 't') ? 'ht' : maybe);
+  const costs = byByte((sound) => {
+    if (sounds.includes(sound)) return 0;
+    if (likely.includes(sound)) return COST.likely;
+    return isVowel(sound) && isVowel(sounds[0]) ? COST.vowel : COST.wrong;
+  });
+  // Two letters may be two sounds after all, like the s and h of "ashab".
+  const second = key.length === 2 ? placesOf(SPELLINGS[key[1]].split('/')[0]) : [];
+  const skips = byByte((sound) => (second.includes(sound) ? 0 : isVowel(sound) ? COST.vowel : COST.consonant));
+  // People quote words as they sound alone, without their endings.
+  for (const sound of placesOf('aiuh')) skips[sound | ENDS_WORD] = Math.min(skips[sound], COST.likely);
+  const families = Array.from(new Set([...sounds, ...likely].map((sound) => FAMILY_OF[sound])));
+  return { key, sounds, families, costs, skips };
+}
+
+const described = new Map<string, Spelling>();
+
+function spellingOf(key: string, last: boolean): Spelling {
+  const name = last ? `${key} ` : key;
+  if (!described.has(name)) described.set(name, describe(key, last));
+  return described.get(name) as Spelling;
+}
+
+function keysOf(word: string): string[] {
+  const keys: string[] = [];
+  for (let at = 0; at < word.length;) {
+    let key = word.slice(at, word.startsWith('ngh', at) ? at + 1 : at + 3);
+    while (key && !SPELLINGS[key]) key = key.slice(0, -1);
+    if (key) keys.push(key);
+    at += key.length || 1;
+  }
+  return keys;
+}
+
+const overlap = (a: Spelling, b?: Spelling): boolean => !!b && a.sounds.some((sound) => b.costs[sound] === 0);
+
+function dropOf(spelling: Spelling, atEdge: boolean, before?: Spelling, after?: Spelling): number {
+  const { key, sounds } = spelling;
+  if (OPTIONAL.includes(key)) return 0;
+  if (overlap(spelling, before) || overlap(spelling, after)) return COST.slight;
+  if (isVowel(sounds[0])) return atEdge ? COST.likely : COST.vowel;
+  // People write the n of "min rabbihim" and the l of "al-rahman", which merge into the next sound.
+  const merges = key === 'n' ? atEdge : key === 'l' && !!after && !isVowel(after.sounds[0]);
+  return merges || (key === 'h' && !after) ? COST.likely + 1 : COST.consonant;
+}
+
+/** The sounds of a text in Latin, Cyrillic or an Indic script. */
+export function hear(text: string): Heard[] {
+  const typed: { spelling: Spelling; atEdge: boolean }[] = [];
+  for (const keys of romanise(text).map(keysOf)) {
+    keys.forEach((key, at) => {
+      const last = at === keys.length - 1;
+      const doubled = SPELLINGS[typed[typed.length - 1]?.spelling.key] === SPELLINGS[key];
+      if (!doubled) typed.push({ spelling: spellingOf(key, last), atEdge: last || at === 0 });
+    });
+  }
+  return typed.map(({ spelling, atEdge }, at) => ({
+    spelling,
+    drop: dropOf(spelling, atEdge, typed[at - 1]?.spelling, typed[at + 1]?.spelling),
+  }));
+}
