@@ -4,8 +4,8 @@ import { delimiter, join } from 'node:path';
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome', 'chrome.exe'];
 
 /** The installed Chromium or Chrome. Where there is none, Playwright looks for its own copy and says how to get one. */
-export function findChromium(): string | undefined {
-  const { CHROMIUM, PATH = '', PROGRAMFILES = '', LOCALAPPDATA = '' } = process.env;
+export function findChromium(env: Record<string, string | undefined> = process.env): string | undefined {
+  const { CHROMIUM, PATH = '', PROGRAMFILES = '', LOCALAPPDATA = '' } = env;
   const places = [
     ...COMMANDS.flatMap((command) => PATH.split(delimiter).map((folder) => join(folder, command))),
     '/snap/bin/chromium',

@@ -30,7 +30,7 @@ export async function sendFile(
 
   // `send` marks its ETags weak, and caches resume only with a strong one. Files here are replaced whole, never
   // edited, so size and time do identify the bytes.
-  if (asked['if-range']?.startsWith('"')) asked['if-range'] = `W/${asked['if-range']}`;
+  if (String(asked['if-range']).startsWith('"')) asked['if-range'] = `W/${asked['if-range']}`;
   const result = await send(request.raw, encodeURIComponent(variant.file), {
     dotfiles: 'allow',
     contentType: false,

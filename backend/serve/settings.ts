@@ -10,9 +10,9 @@ export interface Settings extends Site {
 
 type Environment = Record<string, string | undefined>;
 
-export function readPort(env: Environment, name: string, fallback: number): number {
-  const text = env[name]?.trim();
-  if (!text) return fallback;
+export function readPort(name: string, value: string | undefined): number | undefined {
+  const text = value?.trim();
+  if (!text) return undefined;
   if (!/^\d+$/.test(text) || Number(text) > 65535) throw new Error(`${name} must be from 0 to 65535, not "${text}".`);
   return Number(text);
 }
@@ -25,7 +25,7 @@ function readTls({ TLS_CERT, TLS_KEY }: Environment): Site['tls'] {
 
 export function readSettings(env: Environment): Settings {
   return {
-    port: readPort(env, 'PORT', 8080),
+    port: readPort('PORT', env.PORT) ?? 8080,
     host: env.HOST || '0.0.0.0',
     contentDir: resolve(env.CONTENT_DIR || 'content'),
     webDir: resolve(env.WEB_DIR || 'dist'),

@@ -1,20 +1,11 @@
+import getPort from 'get-port';
 import { execFileSync } from 'node:child_process';
-import { once } from 'node:events';
 import { readFileSync, writeFileSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { backendContract } from './contract';
 
-async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
-
 async function startNginx({ root, contentDir, webDir }) {
-  const port = await freePort();
+  const port = await getPort({ host: '127.0.0.1' });
   const shipped = readFileSync(join(__dirname, '../../../backend/serve/nginx.conf'), 'utf8')
     .replace('listen 8080', `listen 127.0.0.1:${port}`)
     .replace('/srv/quran/content', contentDir)
