@@ -22,3 +22,9 @@ const SCRIPT_OF_LANGUAGE: Partial<Record<string, ScriptId>> = {
 /** The script that the reader chose or, until then, that of the interface language. */
 export const scriptFor = (chosen: string | null, uiLanguage: string): ScriptId =>
   SCRIPT_IDS.find((id) => id === chosen) ?? SCRIPT_OF_LANGUAGE[uiLanguage] ?? 'latin';
+
+const WRITTEN_IN_ARABIC = ['ar', 'ur', 'fa', 'ps'];
+
+/** What the reader chose or, until then, on for those whose own script is not Arabic. */
+export const showsTransliteration = (chosen: boolean | null, uiLanguage: string): boolean =>
+  chosen ?? !WRITTEN_IN_ARABIC.includes(uiLanguage);

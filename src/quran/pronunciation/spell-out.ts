@@ -2,7 +2,7 @@ import { LETTER_NAMES } from './letter-names';
 import { has, MARK, type Letter } from './letters';
 import { symbolsOf } from './notation';
 import { isOneOf, isVowel, SAKTA } from './phonemes';
-import type { RecitedWord } from './recited-word';
+import type { RecitedWord, TajweedRule } from './recited-word';
 import { plain } from './symbols';
 
 export interface SpelledLetter {
@@ -18,7 +18,7 @@ const VOWEL_MARKS = { a: '\u064e', i: '\u0650', u: '\u064f' };
 const TANWIN_MARKS = { a: '\u064b', i: '\u064d', u: '\u064c' };
 const SUKUN = '\u0652';
 
-export function letterWithMarks(letter: Letter): string {
+function letterWithMarks(letter: Letter): string {
   const { char, vowel, tanwin } = letter;
   const mark = vowel ? (tanwin ? TANWIN_MARKS : VOWEL_MARKS)[vowel] : has(letter, 'sukun') ? SUKUN : '';
   return char + (has(letter, 'shadda') ? MARK.shadda : '') + mark;
@@ -38,3 +38,7 @@ export function spellOut(word: RecitedWord, previous?: RecitedWord): SpelledLett
     return { letter: letterWithMarks(letter), name: LETTER_NAMES[letter.char], sound: standingAlone(own) };
   });
 }
+
+/** A word's rules in reading order, each with the letter that it is on. */
+export const rulesByLetter = ({ letters, rules }: RecitedWord): { letter: string; rule: TajweedRule }[] =>
+  rules.map(({ rule, start }) => ({ rule, letter: letterWithMarks(letters.filter(({ end }) => end > start)[0]) }));

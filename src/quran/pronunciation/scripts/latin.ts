@@ -1,7 +1,6 @@
 import { alphabet } from './alphabet';
 
 export const simpleLatin = alphabet({
-  name: 'Latin',
   language: 'ar-Latn',
   // prettier-ignore
   consonants: {
@@ -15,7 +14,6 @@ export const simpleLatin = alphabet({
 
 /** The letters of the Library of Congress and the International Journal of Middle East Studies. */
 export const scholarlyLatin = alphabet({
-  name: 'Latin',
   language: 'ar-Latn',
   // prettier-ignore
   consonants: {

@@ -10,8 +10,8 @@ export type Spellings<Required extends string = never> = Record<Required, string
 export type Habits = readonly (readonly [RegExp, string])[];
 
 export interface Script {
-  /** The script's name for itself. */
-  name: string;
+  /** The script's name for itself. The two Latin styles are named by the interface. */
+  name?: string;
   /** The language that fonts and screen readers should treat it as. */
   language: string;
   consonants: Spellings<Consonant>;

@@ -1,0 +1,54 @@
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
+import { textOfRuns, transliterate, type Run } from '../../quran/pronunciation/transliterate';
+import type { VerseKey } from '../../quran/verse-key';
+import { Button } from '../../ui/button';
+import { useTheme } from '../../ui/theme';
+import { useSettings } from '../common/services';
+import { SoundText } from './sound-text';
+import { useScript, useShowsTransliteration, useSounds } from './use-transliteration';
+
+interface TransliterationProps {
+  verseKey: VerseKey;
+  /** The word being recited, from 1. */
+  litWord?: number;
+}
+
+function Lit({ children }: { children: string }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text testID="transliteration-lit" style={{ backgroundColor: colors.mark, color: colors.ink }}>
+      {children}
+    </Text>
+  );
+}
+
+function withLitWord(runs: readonly Run[], word = 0): ReactNode {
+  const lit: Run | undefined = runs[word - 1];
+  if (!lit) return textOfRuns(runs);
+  return (
+    <>
+      {textOfRuns(runs.slice(0, word - 1)) + lit.gap}
+      <Lit>{lit.text}</Lit>
+      {textOfRuns(runs.slice(word))}
+    </>
+  );
+}
+
+/** A verse as it is recited, in the reader's script. Nothing is shown or loaded while transliteration is off. */
+export const Transliteration = memo(function Transliteration({ verseKey, litWord }: TransliterationProps) {
+  const { t } = useTranslation();
+  const script = useScript();
+  const size = useSettings((settings) => settings.transSize);
+  const { value: sounds, retry } = useSounds(useShowsTransliteration() ? verseKey : undefined);
+  const runs = useMemo(() => sounds && transliterate(sounds.wordsOf(verseKey), script), [sounds, verseKey, script]);
+
+  if (retry) return <Button kind="quiet" label={t('pronunciation.retry')} onPress={retry} />;
+  if (!runs) return null;
+  return (
+    <SoundText testID="transliteration" script={script} size={size} color="inkSoft">
+      {withLitWord(runs, litWord)}
+    </SoundText>
+  );
+});
