@@ -16,7 +16,9 @@ export interface DevContent {
 
 const cached = (name: string): string => join(PROJECT_ROOT, '.cache', name);
 
-export const standInContent = (folder = cached('stand-in')): DevContent => ({
+export const STAND_IN_FOLDER = cached('stand-in');
+
+export const standInContent = (folder = STAND_IN_FOLDER): DevContent => ({
   description: "the stand-in: quran-json's ten translations, placeholder text for Kannada, and test tones for audio",
   async prepare() {
     const site = await openSite(folder);

@@ -12,7 +12,8 @@ const read = (path) => readFileSync(join(root, path), 'utf8');
 beforeAll(() => {
   root = mkdtempSync(join(tmpdir(), 'quran-native-'));
   for (const name of ['package.json', 'app.config.ts']) cpSync(join(PROJECT_ROOT, name), join(root, name));
-  for (const name of ['node_modules', 'plugins', 'assets']) symlinkSync(join(PROJECT_ROOT, name), join(root, name));
+  for (const name of ['node_modules', 'plugins', 'src', 'assets'])
+    symlinkSync(join(PROJECT_ROOT, name), join(root, name));
   const template = join(PROJECT_ROOT, 'node_modules/expo/template.tgz');
   execFileSync(
     process.execPath,
