@@ -7,7 +7,7 @@ import type { PackRef } from './pack-state';
 import type { JsonPacks } from './parse-pack';
 
 export interface PackContents extends JsonPacks {
-  font: { uri: string };
+  font: { id: string; uri: string };
 }
 
 export interface PackReader {
@@ -34,7 +34,7 @@ export function createPackReader({ files, loaded, installed, onLost }: Options):
   async function parse(entry: PackEntry): Promise<unknown> {
     const file = packFile(entry);
     try {
-      if (entry.kind === 'font') return await files.openUri(file);
+      if (entry.kind === 'font') return { id: entry.id, uri: (await files.openUri(file)).uri };
       const [{ parsePack }, text] = await Promise.all([import('./parse-pack'), files.readText(file)]);
       return parsePack(entry.kind, entry, text);
     } catch (error) {

@@ -51,6 +51,10 @@ export function statusOf(record: PackRecord, running: boolean): PackStatus {
 export const installedPacks = (packs: PacksState, kind: PackKind): PackEntry[] =>
   Object.values(packs).flatMap(({ installed }) => (installed?.kind === kind ? [installed] : []));
 
+/** The packs of a kind that have been asked for, whatever became of them. */
+export const heldPacks = (packs: PacksState, kind: PackKind): PackEntry[] =>
+  Object.values(packs).flatMap(({ entry }) => (entry.kind === kind ? [entry] : []));
+
 export const packsOfKind = (catalog: Catalog | undefined, kind: PackKind): PackEntry[] =>
   catalog?.packs.filter((entry) => entry.kind === kind) ?? [];
 

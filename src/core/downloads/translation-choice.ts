@@ -9,7 +9,9 @@ import type { Packs } from './packs';
 import { onReconnect, type Connection } from './reconnect';
 
 export interface TranslationChoice {
-  /** What the reader gets unless they choose otherwise. */
+  /** Whether the reader has yet to choose, and is one who needs a translation. */
+  awaitsSuggestion(): boolean;
+  /** What such a reader gets unless they choose otherwise. */
   suggestion(catalog: Catalog | undefined): PackEntry | undefined;
   /** Shows these translations, or the last two of them, and downloads those that the device lacks. */
   choose(ids: readonly string[]): void;
@@ -32,20 +34,25 @@ export function createTranslationChoice(options: Options): TranslationChoice {
   const { settings, packs, catalog, device } = options;
   let wanted = false;
 
-  function suggestion(known: Catalog | undefined): PackEntry | undefined {
+  function languages(): string[] {
     const { uiLanguage } = settings.getState();
-    const languages = uiLanguage ? [regionalForm(uiLanguage, device.languages())] : [...device.languages(), 'en'];
-    for (const language of languages) {
-      const [best] = packsIn(packsOfKind(known, 'translation'), language);
-      if (best || isSameLanguage(language, 'ar')) return best;
-    }
+    return uiLanguage ? [regionalForm(uiLanguage, device.languages())] : [...device.languages(), 'en'];
+  }
+
+  function awaitsSuggestion(): boolean {
+    const { translationsChosen, translationIds } = settings.getState();
+    return !translationsChosen && translationIds.length === 0 && !isSameLanguage(languages()[0], 'ar');
+  }
+
+  function suggestion(known: Catalog | undefined): PackEntry | undefined {
+    const entries = awaitsSuggestion() ? packsOfKind(known, 'translation') : [];
+    return languages().flatMap((language) => packsIn(entries, language))[0];
   }
 
   const lacking = () => settings.getState().translationIds.filter((id) => !holds(packs.getState(), id));
-  const undecided = () => !settings.getState().translationsChosen && settings.getState().translationIds.length === 0;
 
   function bring(known: Catalog | undefined): void {
-    const suggested = undecided() && suggestion(known);
+    const suggested = suggestion(known);
     if (suggested) return choose([suggested.id]);
     for (const id of lacking()) void packs.resume(refOf(id));
   }
@@ -53,7 +60,7 @@ export function createTranslationChoice(options: Options): TranslationChoice {
   async function ensure(): Promise<void> {
     wanted = true;
     await packs.loaded;
-    if (!undecided() && lacking().length === 0) return;
+    if (!awaitsSuggestion() && lacking().length === 0) return;
     const known = await catalog.load();
     bring(known);
     // A backup from another device may name a pack that is newer than the cached catalog.
@@ -84,5 +91,5 @@ export function createTranslationChoice(options: Options): TranslationChoice {
   onReconnect(options, () => wanted && void ensure());
   if (settings.getState().onboarded) void ensure();
 
-  return { suggestion, choose, ensure };
+  return { awaitsSuggestion, suggestion, choose, ensure };
 }

@@ -1,0 +1,146 @@
+import { FlashList } from '@shopify/flash-list';
+import Search from 'lucide-react-native/icons/search';
+import { Fragment, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { PackEntry, PackKind } from '../../catalog/pack-entry';
+import { packsIn, regionalForm } from '../../core/downloads/languages';
+import { heldPacks, packsOfKind, wireBytes } from '../../core/downloads/pack-state';
+import { EmptyState } from '../../ui/empty-state';
+import { Spinner } from '../../ui/progress';
+import { ChoiceRow, Row } from '../../ui/row';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+import { space } from '../../ui/tokens';
+import { useServices } from '../common/services';
+import { PackLabel } from './pack-label';
+import { filterPacks, orderPacks } from './pack-order';
+import { PackStatus } from './pack-status';
+import { useCatalog } from './use-catalog';
+import { useFormatBytes } from './use-format-bytes';
+import { usePackState } from './use-pack';
+
+interface Choosing {
+  chosenIds: readonly (string | null)[];
+  role?: 'radio' | 'checkbox';
+  onPress(entry: PackEntry): void;
+}
+
+export function PackChoice({ entry, chosenIds, role, onPress }: Choosing & { entry: PackEntry }): ReactElement {
+  const { t } = useTranslation();
+  const formatBytes = useFormatBytes();
+  const fact = usePackState(entry.kind, entry.id)?.installed
+    ? t('downloads.status.ready')
+    : formatBytes(wireBytes(entry));
+  return (
+    <View>
+      <ChoiceRow
+        role={role}
+        chosen={chosenIds.includes(entry.id)}
+        label={<PackLabel entry={entry} fact={fact} />}
+        onPress={() => onPress(entry)}
+      />
+      <PackStatus entry={entry} />
+    </View>
+  );
+}
+
+interface PackPickerProps extends Choosing {
+  kind: PackKind;
+  /** Stands over the list. */
+  hint?: string;
+  /** Said when there is no list to show, after the reason. */
+  reassurance?: string;
+  /** For use inside something that scrolls, such as a sheet. */
+  inline?: boolean;
+}
+
+/** A heading, or a pack. */
+type Item = string | PackEntry;
+
+const keyOf = (item: Item): string => (typeof item === 'string' ? ` ${item}` : item.id);
+const under = (heading: string, entries: PackEntry[]): Item[] => (entries.length > 0 ? [heading, ...entries] : []);
+
+/** Every pack of a kind by language, with the reader's own languages first. */
+export function PackPicker({ kind, hint, reassurance, inline, ...choosing }: PackPickerProps): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { device, packs } = useServices();
+  const { catalog, failure, retry } = useCatalog();
+  const [query, setQuery] = useState('');
+  // Fixed on opening, so that a row does not jump away from the finger that chose it.
+  const [own] = useState(() => heldPacks(packs.getState(), kind));
+  const { suggested, others } = useMemo(() => {
+    const languages = [regionalForm(i18n.language, device.languages()), ...device.languages()];
+    return orderPacks(packsOfKind(catalog, kind), own, languages);
+  }, [catalog, kind, own, device, i18n.language]);
+
+  if (suggested.length + others.length === 0) {
+    if (!catalog && !failure) return <Spinner />;
+    const message = [t(`downloads.failure.${failure ?? 'unavailable'}`), reassurance].join(' ').trim();
+    return (
+      <ScrollView contentContainerStyle={styles.grow}>
+        <EmptyState
+          title={t('downloads.noList')}
+          message={message}
+          action={{ label: t('common.retry'), onPress: retry }}
+        />
+      </ScrollView>
+    );
+  }
+
+  const filtered = query.trim() !== '';
+  const items = filtered
+    ? filterPacks([...suggested, ...others], query)
+    : [...under(t('downloads.suggested'), suggested), ...under(t('downloads.otherLanguages'), others)];
+  const lacksLanguage = catalog && packsIn(suggested, i18n.language).length === 0;
+  const note = [lacksLanguage && t('downloads.noneInLanguage'), hint].filter(Boolean).join(' ');
+  const header =
+    note && !filtered ? (
+      <Text color="inkSoft" style={styles.note}>
+        {note}
+      </Text>
+    ) : null;
+  const draw = (item: Item) =>
+    typeof item === 'string' ? <Section title={item} /> : <PackChoice entry={item} {...choosing} />;
+
+  return (
+    <>
+      <View style={styles.filter}>
+        <TextField
+          icon={Search}
+          label={t('settings.filterLanguages')}
+          value={query}
+          onChangeText={setQuery}
+          autoCorrect={false}
+        />
+      </View>
+      {items.length === 0 && <Row label={t('settings.noLanguage')} />}
+      {inline ? (
+        <>
+          {header}
+          {items.map((item) => (
+            <Fragment key={keyOf(item)}>{draw(item)}</Fragment>
+          ))}
+        </>
+      ) : (
+        <FlashList
+          key={String(filtered)}
+          data={items}
+          keyExtractor={keyOf}
+          getItemType={(item) => typeof item}
+          renderItem={({ item }) => draw(item)}
+          ListHeaderComponent={header}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  filter: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  note: { paddingHorizontal: space.lg, paddingTop: space.sm },
+});

@@ -1,0 +1,78 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { findPack, STATUS_AFTER } from '../../core/downloads/pack-state';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
+import { makeStyles } from '../../ui/theme';
+import { column, space } from '../../ui/tokens';
+import { joinFacts } from '../common/names';
+import { useServices, useSettings } from '../common/services';
+import { DownloadStatus } from './download-status';
+import { titleOf } from './pack-names';
+import { PackStatus } from './pack-status';
+import { useCatalog } from './use-catalog';
+import { usePack, usePackState } from './use-pack';
+
+function Notice({ name, children }: { name?: string; children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.notice}>
+      <View style={column}>
+        <Text variant="label" style={styles.title}>
+          {joinFacts(t, t('downloads.translation'), name)}
+        </Text>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+/** For a translation that cannot even be asked for: the one with this id, or else the suggested one. */
+function CatalogNotice({ id }: { id?: string }): ReactElement | null {
+  const { catalog, failure: fetchFailure, retry } = useCatalog();
+  const isListed = catalog && (!id || findPack(catalog, { kind: 'translation', id }));
+  const failure = fetchFailure ?? (catalog && 'unavailable');
+  if (isListed || !failure) return null;
+  return (
+    <Notice>
+      <DownloadStatus status={STATUS_AFTER[failure] ?? 'failed'} failure={failure} progress={0} onResume={retry} />
+    </Notice>
+  );
+}
+
+function PackNotice({ id }: { id: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const state = usePackState('translation', id);
+  const { retry } = usePack('translation', id);
+  if (!state) return <CatalogNotice id={id} />;
+  if (state.installed && !retry) return null;
+  return (
+    <Notice name={titleOf(state.entry).name}>
+      {retry ? (
+        <Row
+          label={t('errors.notLoaded')}
+          trailing={<Button kind="quiet" label={t('common.retry')} onPress={retry} />}
+        />
+      ) : (
+        <PackStatus entry={state.entry} />
+      )}
+    </Notice>
+  );
+}
+
+/** Stands once above a list of verses. It sends for the reader's translations, and says why any is not on show yet. */
+export function TranslationNotice(): ReactNode {
+  const { translationChoice } = useServices();
+  const ids = useSettings((settings) => settings.translationIds);
+  const awaitsSuggestion = useSettings(translationChoice.awaitsSuggestion);
+  useEffect(() => void translationChoice.ensure(), [translationChoice, awaitsSuggestion]);
+  return awaitsSuggestion ? <CatalogNotice /> : ids.map((id) => <PackNotice key={id} id={id} />);
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  notice: { backgroundColor: colors.surface, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.line },
+  title: { paddingHorizontal: space.lg, paddingTop: space.md },
+}));

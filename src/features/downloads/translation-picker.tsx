@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices, useSettings } from '../common/services';
+import { PackPicker } from './pack-picker';
+import { useCatalog } from './use-catalog';
+
+/** Chooses up to two translations and downloads them. Until the reader has chosen, the suggested one is ticked. */
+export function TranslationPicker(): ReactElement {
+  const { t } = useTranslation();
+  const { translationChoice } = useServices();
+  const { catalog } = useCatalog();
+  const ids = useSettings((settings) => settings.translationIds);
+  const awaitsSuggestion = useSettings(translationChoice.awaitsSuggestion);
+  const suggestion = translationChoice.suggestion(catalog);
+  const chosen = suggestion ? [suggestion.id] : ids;
+  return (
+    <PackPicker
+      kind="translation"
+      role="checkbox"
+      hint={t('downloads.chooseTwo')}
+      reassurance={awaitsSuggestion ? t('downloads.arrivesLater') : undefined}
+      chosenIds={chosen}
+      onPress={({ id }) =>
+        translationChoice.choose(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id])
+      }
+    />
+  );
+}
