@@ -1,0 +1,30 @@
+import { createPieces, type Pieces, type ReadPiece } from '../pieces';
+import { readOutlines, type DrawGlyph } from './outlines';
+import { readMushafPart, type MushafPart, type Token } from './part';
+import { readCommonShapes, type Shape } from './shapes';
+
+/** All that is needed to draw one piece of the Quran. */
+export interface Mushaf extends MushafPart {
+  title(surah: number): Token[];
+  basmala(surah: number): Token[];
+  draw: DrawGlyph;
+}
+
+const asTokens = (shapes: Shape[]): Token[] => shapes.map((shape, index) => ({ shape, word: index + 1 }));
+
+/** The shaped Quran, by `partOfPage` or `partOfVerse`. */
+export function createMushaf(read: ReadPiece): Pieces<Mushaf> {
+  const shared = createPieces(() =>
+    Promise.all([read('font').then(readOutlines), read('mushaf-common').then(readCommonShapes)]),
+  );
+  const loadPart = async (part: number): Promise<Mushaf> => {
+    const [[draw, common], bytes] = await Promise.all([shared.load(0), read(`mushaf-${part}`)]);
+    return {
+      ...readMushafPart(part, bytes, common.steps),
+      title: (surah) => asTokens(common.title(surah)),
+      basmala: (surah) => asTokens(common.basmala(surah)),
+      draw,
+    };
+  };
+  return createPieces(loadPart);
+}
