@@ -1,0 +1,116 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, IconButton } from './button';
+import { DirectionView } from './direction';
+import { Text } from './text';
+import { makeStyles, useTheme } from './theme';
+import { radius, space } from './tokens';
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  children?: ReactNode;
+  /** Stays in view under the scrolling content. */
+  footer?: ReactNode;
+  /** Keeps one height, so that its buttons stay under the finger while it pages through titles. */
+  tall?: boolean;
+}
+
+/** A panel over the bottom of the screen, open while it is mounted. */
+export function Sheet({ title, onClose, children, footer, tall }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { direction } = useTheme();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  return (
+    // Not animated: iOS refuses to present a modal while another is still leaving, and one sheet often leads to the next.
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top + space.xxl }]}>
+        <View style={styles.backdrop} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+        <DirectionView
+          direction={direction}
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom }]}
+        >
+          <View style={styles.header}>
+            <Text role="heading" aria-level={1} variant="title" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon={X} color="inkSoft" label={t('common.close')} onPress={onClose} />
+          </View>
+          <ScrollView
+            key={title}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </DirectionView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ConfirmProps {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  onConfirm(): void;
+  onClose(): void;
+}
+
+/** Asks before something is deleted. React Native's `Alert` does nothing on the web. */
+export function ConfirmSheet({ title, message, confirmLabel, onConfirm, onClose }: ConfirmProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const buttons = (
+    <>
+      <Button kind="danger" label={confirmLabel} onPress={onConfirm} />
+      <Button kind="quiet" label={t('common.cancel')} onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={onClose} footer={buttons}>
+      {!!message && <Text style={styles.message}>{message}</Text>}
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: '#00000080' },
+  sheet: {
+    width: '100%',
+    maxWidth: 560,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.line,
+    backgroundColor: colors.paper,
+  },
+  tall: { height: '90%' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: space.lg,
+    paddingEnd: space.xs,
+    paddingVertical: space.sm,
+  },
+  title: { flex: 1 },
+  content: { paddingBottom: space.md },
+  message: { paddingHorizontal: space.lg },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+}));

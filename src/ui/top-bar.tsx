@@ -1,0 +1,39 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from './button';
+import { Text } from './text';
+import { space } from './tokens';
+
+export interface TopBarProps {
+  title: ReactNode;
+  /** Icon buttons. */
+  actions?: ReactNode;
+  onBack?(): void;
+}
+
+export function TopBar({ title, actions, onBack }: TopBarProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.bar}>
+      {onBack && <IconButton icon={ArrowLeft} directional label={t('common.back')} onPress={onBack} />}
+      <View style={[styles.title, !onBack && styles.first]}>
+        {typeof title === 'string' ? (
+          <Text role="heading" aria-level={1} variant="title" color="primary">
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: space.xs },
+  title: { flex: 1, paddingStart: space.xs },
+  first: { paddingStart: space.md },
+});
