@@ -26,7 +26,7 @@ export const entryKey = (prefix: string, { createdAt, verseKey }: Omit<Entry, 'k
 export function parseEntry(key: string): Entry | undefined {
   const [, , createdAt, verse = ''] = key.split('/');
   const verseKey = parseVerseKey(verse);
-  return verseKey && { key, createdAt, verseKey };
+  return verseKey && !Number.isNaN(Date.parse(createdAt)) ? { key, createdAt, verseKey } : undefined;
 }
 
 export type Order = 'date' | 'quran';

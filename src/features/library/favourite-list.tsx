@@ -1,0 +1,57 @@
+import { FlashList } from '@shopify/flash-list';
+import { memo, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { sortEntries, type Entry } from '../../core/records/entry';
+import { onePerVerse } from '../../core/records/favourites';
+import { Divider } from '../../ui/section';
+import { useOpenVerse } from '../common/routes';
+import { useServices } from '../common/services';
+import { EmptyList } from './empty-list';
+import { ListHeader, type Ordering } from './list-header';
+import { RecordRow } from './record-row';
+import { useLoaded, whole } from './use-loaded';
+import { VersePreview } from './verse-preview';
+
+const FavouriteRow = memo(function FavouriteRow({ entry: { verseKey, createdAt } }: { entry: Entry }) {
+  const { favourites } = useServices().records;
+  const openVerse = useOpenVerse();
+  return (
+    <RecordRow
+      verseKey={verseKey}
+      time={createdAt}
+      onOpen={() => openVerse(verseKey, 'verse')}
+      remove={() => favourites.remove(verseKey)}
+    >
+      <VersePreview verseKey={verseKey} />
+    </RecordRow>
+  );
+});
+
+export function FavouriteList({ order, onOrder }: Ordering): ReactElement {
+  const { t } = useTranslation();
+  const { favourites } = useServices().records;
+  const { status, entries } = useLoaded(favourites, whole);
+  const sorted = useMemo(() => sortEntries(onePerVerse(entries), order), [entries, order]);
+  if (sorted.length === 0) {
+    return (
+      <EmptyList
+        status={status}
+        retry={favourites.load}
+        title={t('library.noFavourites')}
+        message={t('library.howToFavourite')}
+      />
+    );
+  }
+  return (
+    <FlashList
+      data={sorted}
+      keyExtractor={({ key }) => key}
+      renderItem={({ item }) => <FavouriteRow entry={item} />}
+      ListHeaderComponent={
+        <ListHeader count={t('library.favouriteCount', { count: sorted.length })} {...{ order, onOrder }} />
+      }
+      ItemSeparatorComponent={Divider}
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openNote, type NoteEditor } from '../../core/records/note-editor';
+import type { NoteReading } from '../../core/records/notes';
+import { EmptyState } from '../../ui/empty-state';
+import { Spinner } from '../../ui/progress';
+import { useNames } from '../common/names';
+import type { Routes } from '../common/routes';
+import { Screen } from '../common/screen';
+import { useServices } from '../common/services';
+import { NoteForm } from './note-form';
+
+export function NoteScreen(): ReactElement {
+  const { t } = useTranslation();
+  const names = useNames();
+  const services = useServices();
+  const place = useRoute<RouteProp<Routes, 'Note'>>().params;
+  const [opened, setOpened] = useState<NoteEditor | NoteReading>();
+
+  useEffect(() => void openNote(services, place).then(setOpened), [services, place]);
+
+  const id = opened?.status === 'open' && opened.initial.id;
+  useEffect(
+    () => () => {
+      const isKept = services.records.drafts.getState().some((draft) => draft.id === id);
+      if (isKept) services.device.toast(t('library.note.draftKept'));
+    },
+    [services, id, t],
+  );
+
+  if (opened?.status === 'open') return <NoteForm key={opened.initial.id} editor={opened} />;
+  const retry = { label: t('common.retry'), onPress: () => void openNote(services, place).then(setOpened) };
+  return (
+    <Screen title={names.reference(place.verse)} scroll>
+      {!opened && <Spinner />}
+      {opened?.status === 'newer' && <EmptyState title={t('library.note.newer')} />}
+      {opened && opened.status !== 'newer' && <EmptyState title={t('library.notRead')} action={retry} />}
+    </Screen>
+  );
+}
