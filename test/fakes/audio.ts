@@ -10,6 +10,8 @@ export interface Heard {
   finished: boolean;
 }
 
+const LATEST_EVENT_MS = 4000;
+
 type FakeAudio = ReturnType<typeof fakeAudio>;
 
 /** expo-audio's AudioPlaylist, with each platform's quirks as its source shows them. */
@@ -20,6 +22,7 @@ class FakePlaylist {
   ended = false;
   dead = false;
   closed = false;
+  lateMs = 0;
   levels = { speed: 1, volume: 1 };
   /** On the web the next track is preloaded with the levels of that moment. */
   preloadedLevels = this.levels;
@@ -51,6 +54,7 @@ class FakePlaylist {
     else this.undelivered.push(news);
   }
   deliver() {
+    this.lateMs = 0;
     for (const news of this.undelivered.splice(0)) if (!this.closed) this.onEvent(news);
   }
   moveTo(index: number) {
@@ -149,7 +153,7 @@ export function fakeAudio(platform: AudioPlatform = 'android') {
     run(ms: number) {
       for (const playlist of device.playlists.filter(({ closed }) => !closed)) {
         playlist.run(ms);
-        if (!device.eventsAreLate) playlist.deliver();
+        if (!device.eventsAreLate || (playlist.lateMs += ms) >= LATEST_EVENT_MS) playlist.deliver();
       }
     },
 

@@ -1,10 +1,9 @@
 import * as v from 'valibot';
 import { AudioSourceSchema } from '../../catalog/audio-source';
 import { SizeSchema, VersionSchema } from '../../catalog/fields';
-import { sum } from '../../quran/numbers';
-import { VERSE_COUNT } from '../../quran/verse-key';
+import { FIRST_VERSE, VERSE_COUNT } from '../../quran/verse-key';
 import { FAILURES } from '../downloads/failure';
-import { union, without, type VerseSet } from './verse-set';
+import { overlap, union, verseSet, without, type VerseSet } from './verse-set';
 
 const IndexSchema = v.pipe(SizeSchema, v.maxValue(VERSE_COUNT));
 const VerseSetSchema = v.array(v.tuple([IndexSchema, IndexSchema]));
@@ -17,7 +16,7 @@ export const AudioDownloadSchema = v.object({
   have: VerseSetSchema,
   /** Verses whose own file was absent or damaged, which does not stop the others. */
   lacking: VerseSetSchema,
-  bytesBySurah: v.record(v.string(), SizeSchema),
+  bytes: SizeSchema,
   /** Why downloading stopped. */
   failure: v.fallback(v.optional(v.picklist(FAILURES)), undefined),
 });
@@ -30,4 +29,12 @@ export type ChangeDownload = (change: (download: AudioDownload) => Partial<Audio
 export const pendingVerses = ({ wanted, have, lacking }: AudioDownload): VerseSet =>
   without(wanted, union(have, lacking));
 
-export const storedBytes = ({ bytesBySurah }: AudioDownload): number => sum(Object.values(bytesBySurah));
+const BASMALA = verseSet(FIRST_VERSE);
+
+/** Surahs open with the recording of 1:1, so no download is of use offline without it. */
+export const withBasmala = (verses: VerseSet): VerseSet => union(verses, BASMALA);
+
+export function keptAfterRemoving({ wanted }: AudioDownload, verses: VerseSet): VerseSet {
+  const rest = without(wanted, withBasmala(verses));
+  return rest.length > 0 ? overlap(withBasmala(rest), wanted) : [];
+}

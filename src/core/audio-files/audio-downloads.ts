@@ -2,16 +2,23 @@ import * as v from 'valibot';
 import type { AudioSource } from '../../catalog/audio-source';
 import { failureOf, isNetworkFailure } from '../downloads/failure';
 import { onReconnect, type Connection } from '../downloads/reconnect';
-import type { Transfer } from '../downloads/transfer';
+import { PART_SUFFIX, type Transfer } from '../downloads/transfer';
 import { createKeyedTurns } from '../downloads/turns';
 import type { FilesPort } from '../ports/files';
 import type { StoragePort } from '../ports/storage';
 import { createStoredValue, type ReadableStore } from '../records/stored-value';
-import { AudioDownloadSchema, pendingVerses, type AudioDownload, type ChangeDownload } from './audio-download';
+import {
+  AudioDownloadSchema,
+  keptAfterRemoving,
+  pendingVerses,
+  withBasmala,
+  type AudioDownload,
+  type ChangeDownload,
+} from './audio-download';
 import { fetchVerses } from './fetch-verses';
-import { sourceFolder, surahFolder } from './paths';
+import { downloadedPath, sourceFolder } from './paths';
 import { recordedVerses } from './sizes';
-import { overlap, surahSet, union, without, type VerseSet } from './verse-set';
+import { overlap, union, versesOf, without, type VerseSet } from './verse-set';
 
 /** By source id. */
 export type AudioDownloadsState = Readonly<Record<string, AudioDownload>>;
@@ -24,9 +31,11 @@ export interface AudioDownloads extends ReadableStore<AudioDownloadsState> {
   download(source: AudioSource, verses?: VerseSet): Promise<void>;
   /** Goes on after a pause or a failure, and tries the files that failed again. */
   resume(sourceId: string): Promise<void>;
+  /** Replaces what was downloaded with a newer version's files. */
+  renew(source: AudioSource): Promise<void>;
   pause(sourceId: string): void;
-  /** Removes one surah, or the whole source. */
-  remove(sourceId: string, surah?: number): Promise<void>;
+  /** Removes `verses`, or else the whole source. */
+  remove(sourceId: string, verses?: VerseSet): Promise<void>;
 }
 
 interface Ports extends Connection {
@@ -64,13 +73,13 @@ export function createAudioDownloads(ports: Ports): AudioDownloads {
   }
 
   function download(source: AudioSource, verses = recordedVerses(source)): Promise<void> {
-    const fresh = { version: source.version, wanted: [], have: [], bytesBySurah: {} };
-    const added = overlap(verses, recordedVerses(source));
+    const fresh = { version: source.version, wanted: [], have: [], bytes: 0 };
+    const added = overlap(withBasmala(verses), recordedVerses(source));
     void update((all) => {
-      const { version, wanted, have, bytesBySurah } = all[source.id] ?? fresh;
+      const { version, wanted, have, bytes } = all[source.id] ?? fresh;
       return {
         ...all,
-        [source.id]: { source, version, wanted: union(wanted, added), have, lacking: [], bytesBySurah },
+        [source.id]: { source, version, wanted: union(wanted, added), have, lacking: [], bytes },
       };
     });
     return start(source.id);
@@ -81,22 +90,32 @@ export function createAudioDownloads(ports: Ports): AudioDownloads {
     return start(id);
   }
 
-  function forget(id: string, surah?: number): void {
-    void update(({ [id]: held, ...others }) => {
-      if (!held || !surah) return others;
-      const [wanted, have, lacking] = [held.wanted, held.have, held.lacking].map((set) =>
-        without(set, surahSet(surah)),
-      );
-      const bytesBySurah = { ...held.bytesBySurah, [surah]: 0 };
-      return wanted.length > 0 ? { ...others, [id]: { ...held, wanted, have, lacking, bytesBySurah } } : others;
-    });
+  async function removeVerses(id: string, verses?: VerseSet): Promise<void> {
+    const { files } = ports;
+    const held = store.getState()[id];
+    const kept = held && verses ? keptAfterRemoving(held, verses) : [];
+    // The record goes first, so that nothing is promised for offline that is gone.
+    if (kept.length === 0) {
+      void update(({ [id]: _removed, ...others }) => others);
+      for (const surah of await files.list(sourceFolder(id))) await files.remove(`${sourceFolder(id)}/${surah}`);
+      return;
+    }
+    const change = changer(id);
+    change(({ have, lacking }) => ({ wanted: kept, have: overlap(have, kept), lacking: overlap(lacking, kept) }));
+    let freed = 0;
+    for (const verse of versesOf(without(held.wanted, kept))) {
+      const path = downloadedPath(id, verse);
+      const size = await files.size(path);
+      await files.remove(size ? path : path + PART_SUFFIX);
+      freed += size ?? 0;
+    }
+    change(({ bytes }) => ({ bytes: Math.max(0, bytes - freed) }));
   }
 
-  async function removeFiles(id: string, surah?: number): Promise<void> {
-    const { files } = ports;
-    for (const each of surah ? [surah] : await files.list(sourceFolder(id))) {
-      await files.remove(surahFolder(id, Number(each)));
-    }
+  async function remove(id: string, verses?: VerseSet): Promise<void> {
+    jobs.get(id)?.abort();
+    await inTurn(id, () => removeVerses(id, verses)).catch(() => {});
+    void start(id);
   }
 
   function resumeInterrupted(atStart: boolean): void {
@@ -116,14 +135,11 @@ export function createAudioDownloads(ports: Ports): AudioDownloads {
       jobs.get(id)?.abort();
       changer(id)(() => ({ failure: 'cancelled' }));
     },
-    async remove(id, surah) {
-      jobs.get(id)?.abort();
-      await inTurn(id, async () => {
-        // Forgotten first, so that nothing is promised for offline that is gone.
-        forget(id, surah);
-        await removeFiles(id, surah).catch(() => {});
-      });
-      void start(id);
+    remove,
+    async renew(source) {
+      const wanted = store.getState()[source.id]?.wanted ?? [];
+      await remove(source.id);
+      await download(source, wanted);
     },
   };
 }

@@ -1,6 +1,6 @@
 import { audioPath } from '../../catalog/audio-source';
 import { range } from '../../quran/numbers';
-import { surahOf, type VerseKey } from '../../quran/verse-key';
+import type { VerseKey } from '../../quran/verse-key';
 import { DownloadError, failureOf, type Failure } from '../downloads/failure';
 import type { Transfer } from '../downloads/transfer';
 import type { FilesPort } from '../ports/files';
@@ -12,14 +12,9 @@ import { overlap, union, verseSet, versesOf } from './verse-set';
 /** The files are small, so one at a time would spend most of the wait on latency. */
 const FILES_AT_ONCE = 3;
 
-function withVerse({ have, bytesBySurah }: AudioDownload, verse: VerseKey, bytes: number): Partial<AudioDownload> {
-  // Another browser tab may have counted it.
-  if (overlap(verseSet(verse), have).length > 0) return {};
-  const surah = surahOf(verse);
-  return {
-    have: union(have, verseSet(verse)),
-    bytesBySurah: { ...bytesBySurah, [surah]: (bytesBySurah[surah] ?? 0) + bytes },
-  };
+function withVerse({ have, bytes }: AudioDownload, verse: VerseKey, size: number): Partial<AudioDownload> {
+  const countedByAnotherTab = overlap(verseSet(verse), have).length > 0;
+  return countedByAnotherTab ? {} : { have: union(have, verseSet(verse)), bytes: bytes + size };
 }
 
 /** Fetches a download's pending verses. Rejects with what stopped it, once no file is under way. */

@@ -6,7 +6,5 @@ export const CACHE_FOLDER = 'audio-cache';
 export const sourceFolder = (sourceId: string): string => `audio/${sourceId}`;
 
 /** A folder for each surah, since listing and deleting block the phone for as long as they take. */
-export const surahFolder = (sourceId: string, surah: number): string => `${sourceFolder(sourceId)}/${surah}`;
-
 export const downloadedPath = (sourceId: string, verse: VerseKey): string =>
-  `${surahFolder(sourceId, surahOf(verse))}/${audioFileName(verse)}`;
+  `${sourceFolder(sourceId)}/${surahOf(verse)}/${audioFileName(verse)}`;

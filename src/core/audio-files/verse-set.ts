@@ -1,3 +1,4 @@
+import { JUZS } from '../../quran/divisions';
 import { range, sum } from '../../quran/numbers';
 import { firstVerseOfSurah, lastVerseOfSurah, verseAt, verseIndex, type VerseKey } from '../../quran/verse-key';
 
@@ -7,6 +8,8 @@ export type VerseSet = [start: number, end: number][];
 export const verseSet = (first: VerseKey, last = first): VerseSet => [[verseIndex(first), verseIndex(last) + 1]];
 
 export const surahSet = (surah: number): VerseSet => verseSet(firstVerseOfSurah(surah), lastVerseOfSurah(surah));
+
+export const juzSet = (juz: number): VerseSet => verseSet(JUZS.firstVerse(juz), JUZS.verses(juz).at(-1));
 
 export const countOf = (set: VerseSet): number => sum(set.map(([start, end]) => end - start));
 

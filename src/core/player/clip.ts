@@ -36,17 +36,16 @@ export function soundClip(
     }
 
     function check(news: PlaylistNews = {}): void {
-      const { positionMs, durationMs, playing } = playlist.status();
+      const { positionMs, durationMs } = playlist.status();
       if (news.failed) return end('unplayable');
       if (news.finishedIndex !== undefined || positionMs >= endMs - END_TOLERANCE_MS) return end();
-      if (!started && durationMs > 0) {
-        started = true;
-        playlist.seekTo(startMs);
-        playlist.play();
-      } else if (playing) {
-        stopCheck();
-        stopCheck = clock.after(endMs - positionMs, () => check());
-      }
+      if (durationMs === 0) return;
+      stopCheck();
+      stopCheck = clock.after(endMs - Math.max(positionMs, startMs), () => check());
+      if (started) return;
+      started = true;
+      playlist.seekTo(startMs);
+      playlist.play();
     }
   });
 }

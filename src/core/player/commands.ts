@@ -55,7 +55,7 @@ function seek(draft: Draft, wantedMs: number): void {
   else draft.seekPending = true;
 }
 
-const voiceIds = ({ voices }: Options): string => String(sourcesOf(voices).map(({ id, version }) => [id, version]));
+const voiceIds = ({ voices }: Options): string => String(sourcesOf(voices).map(({ id }) => id));
 
 const whatRepeats = (repeat: Repeat): string => (repeat.mode === 'range' ? `${repeat.from}-${repeat.to}` : repeat.mode);
 

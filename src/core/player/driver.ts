@@ -94,6 +94,7 @@ export function createDriver(
       for (const { news = {}, event } of inbox) {
         if (session.queue) apply({ type: 'report', status: playlist.status(), news });
         if (event) apply(event);
+        if (event && session.queue) apply({ type: 'report', status: playlist.status(), news: {} });
         publish(session, statusOf(session));
       }
     } finally {
@@ -105,7 +106,10 @@ export function createDriver(
   }
 
   return {
-    send: (event) => handle({ event }),
+    send(event) {
+      if (event.type !== 'set') clip?.abort();
+      handle({ event });
+    },
     async playClip(source, verse, startMs, endMs) {
       clip?.abort();
       handle({ event: { type: 'pause' } });

@@ -74,3 +74,8 @@ export const sourcesOf = (voices: Voices): AudioSource[] =>
   voicesIn(voices.mode).flatMap((voice) => voices[voice] ?? []);
 
 export const isChosen = (voices: Voices): boolean => voicesIn(voices.mode).every((voice) => voices[voice]);
+
+export function playsOfEachVerse(repeat: Repeat): Count {
+  if (repeat.mode === 'off') return 1;
+  return repeat.mode === 'verse' ? repeat.count : repeat.eachVerse;
+}

@@ -11,17 +11,12 @@ import {
   verseOf,
   type VerseKey,
 } from '../../quran/verse-key';
-import { sourcesOf, voicesIn, type Count, type Options, type Repeat } from './options';
+import { playsOfEachVerse, sourcesOf, voicesIn, type Count, type Options, type Repeat } from './options';
 import type { Step } from './state';
 
 const PAUSE_GRAIN_MS = 250;
 
 const allows = (count: Count, done: number): boolean => count === 'forever' || done < count;
-
-function playsOfEachVerse(repeat: Repeat): Count {
-  if (repeat.mode === 'off') return 1;
-  return repeat.mode === 'verse' ? repeat.count : repeat.eachVerse;
-}
 
 /** The verses that are repeated together, if any. */
 export function passageOf(repeat: Repeat, verse: VerseKey): { from: VerseKey; to: VerseKey; count: Count } | undefined {

@@ -1,0 +1,103 @@
+import { pendingVerses } from '../../../src/core/audio-files/audio-download';
+import { createAudioDownloads } from '../../../src/core/audio-files/audio-downloads';
+import { surahSet, union, versesOf } from '../../../src/core/audio-files/verse-set';
+import { createTransfer } from '../../../src/core/downloads/transfer';
+import { versesOfSurah } from '../../../src/quran/verse-key';
+import { settle } from '../../fakes/clock';
+import { key, listener, RECITER } from '../player/listener';
+
+async function start(options = {}) {
+  const world = await listener(options);
+  const downloads = createAudioDownloads({ ...world, transfer: createTransfer(world) });
+  await downloads.load();
+  const held = () => downloads.getState()[RECITER.id];
+  return { ...world, downloads, held, have: () => versesOf(held().have) };
+}
+
+test('a whole source is all that it has, and nothing else is asked for', async () => {
+  const { downloads, held, have, requested } = await start();
+  await downloads.download({ ...RECITER, surahSizes: { 1: 7000, 108: 2000 }, missing: [key('108:2')] });
+  expect(have()).toEqual([...versesOfSurah(1), '108:1', '108:3']);
+  expect(requested()).toEqual(have());
+  expect([held().bytes, pendingVerses(held()), held().failure]).toEqual([9000, [], undefined]);
+});
+
+test('a surah comes with its basmala, which stays while any surah needs it', async () => {
+  const { downloads, have, held, files } = await start();
+  await downloads.download(RECITER, surahSet(108));
+  expect(have()).toEqual(['1:1', ...versesOfSurah(108)]);
+  await downloads.download(RECITER, surahSet(1));
+  await downloads.remove(RECITER.id, surahSet(1));
+  expect([have(), held().bytes, files.usedBytes()]).toEqual([['1:1', ...versesOfSurah(108)], 4000, 4000]);
+  await downloads.remove(RECITER.id, surahSet(108));
+  expect([held(), files.usedBytes()]).toEqual([undefined, 0]);
+});
+
+test('one missing file fails alone, and can be tried again', async () => {
+  const { downloads, held, have, network } = await start();
+  network.served.set('audio/ar/001002.mp3', 404);
+  await downloads.download(RECITER, surahSet(1));
+  expect([have().length, versesOf(held().lacking), held().failure]).toEqual([6, ['1:2'], undefined]);
+  network.served.clear();
+  await downloads.resume(RECITER.id);
+  expect(have()).toEqual(versesOfSurah(1));
+});
+
+test('it waits while offline, and goes on by itself', async () => {
+  const { downloads, held, have, network } = await start();
+  network.setOnline(false);
+  await downloads.download(RECITER, surahSet(1));
+  expect(held().failure).toBe('offline');
+  network.setOnline(true);
+  await settle();
+  expect(have()).toEqual(versesOfSurah(1));
+});
+
+test('a paused download stays paused, and resumes within the file that it was in', async () => {
+  const { downloads, have, network } = await start();
+  const release = network.hold('audio/ar/001007', 400);
+  void downloads.download(RECITER, surahSet(1));
+  await settle();
+  downloads.pause(RECITER.id);
+  release();
+  network.setOnline(true);
+  await settle();
+  expect(have()).toHaveLength(6);
+
+  network.requests.length = 0;
+  await downloads.resume(RECITER.id);
+  expect(network.requests).toMatchObject([{ path: 'audio/ar/001007.mp3', headers: { Range: 'bytes=400-' } }]);
+  expect(have()).toHaveLength(7);
+});
+
+test('after a restart it fetches only what is left', async () => {
+  const before = await start();
+  before.network.hold('audio/ar/001007');
+  void before.downloads.download(RECITER, surahSet(1));
+  await settle();
+  const { have, requested } = await start({ storage: before.storage, files: before.files });
+  await settle();
+  expect([have(), requested()]).toEqual([versesOfSurah(1), ['1:7']]);
+});
+
+test.each([
+  ['is known beforehand', 7000, false],
+  ['comes on the way', 10, true],
+])('a full disk that %s stops it and leaves no partial file', async (_, claimed, keepsSome) => {
+  const { downloads, held, have, files } = await start();
+  files.capacity = 2500;
+  await downloads.download({ ...RECITER, surahSizes: { 1: claimed } });
+  expect(held().failure).toBe('storage-full');
+  expect(have().length > 0).toBe(keepsSome);
+  expect(files.usedBytes()).toBe(have().length * 1000);
+});
+
+test('removing a source in mid-download leaves nothing behind', async () => {
+  const { downloads, held, files, network } = await start();
+  network.hold('audio/ar/108', 400);
+  void downloads.download(RECITER, union(surahSet(1), surahSet(108)));
+  await settle();
+  await downloads.remove(RECITER.id);
+  await settle();
+  expect([held(), files.usedBytes()]).toEqual([undefined, 0]);
+});
