@@ -1,4 +1,7 @@
-import type { PackEntry } from '../../catalog/pack-entry';
+interface InLanguage {
+  language: string;
+  preferred?: boolean;
+}
 
 /** Spells out what a device's tag leaves unsaid, or says in an older way. */
 const IN_FULL: readonly [RegExp, string][] = [
@@ -23,9 +26,9 @@ export const regionalForm = (language: string, deviceLanguages: readonly string[
   deviceLanguages.find((tag) => isSameLanguage(tag, language)) ?? language;
 
 /** The packs in a language, with those nearest to its script and region first. */
-export function packsIn(entries: readonly PackEntry[], language: string): PackEntry[] {
+export function packsIn<T extends InLanguage>(entries: readonly T[], language: string): T[] {
   const wanted = subtagsOf(language);
-  const fit = (entry: PackEntry): number =>
+  const fit = (entry: T): number =>
     subtagsOf(entry.language).reduce(
       (sum, subtag) => sum + (wanted.includes(subtag) ? 2 : -2),
       entry.preferred ? 1 : 0,

@@ -10,6 +10,7 @@ import { Section } from '../../ui/section';
 import { useNavigate } from '../common/routes';
 import { Screen } from '../common/screen';
 import { useServices } from '../common/services';
+import { AudioDownloadsSection } from '../player/audio-downloads-section';
 import { PackRow } from './pack-row';
 import { useCatalog } from './use-catalog';
 
@@ -39,6 +40,7 @@ export function DownloadsScreen(): ReactElement {
       <PacksSection kind="translation">
         <Row icon={Plus} label={t('downloads.addTranslation')} chevron onPress={() => navigate('Translations')} />
       </PacksSection>
+      <AudioDownloadsSection />
       <PacksSection kind="tafsir" />
       <PacksSection kind="words" />
       <PacksSection kind="timings" />

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import { Fragment, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import type { PackEntry, PackKind } from '../../catalog/pack-entry';
 import { packsIn, regionalForm } from '../../core/downloads/languages';
 import { heldPacks, packsOfKind, wireBytes } from '../../core/downloads/pack-state';
@@ -124,14 +123,14 @@ export function PackPicker({ kind, hint, reassurance, inline, ...choosing }: Pac
           ))}
         </>
       ) : (
-        <FlashList
+        // FlashList reuses rows out of order, which would scramble the Tab key's path through them.
+        <FlatList
           key={String(filtered)}
           data={items}
           keyExtractor={keyOf}
-          getItemType={(item) => typeof item}
           renderItem={({ item }) => draw(item)}
           ListHeaderComponent={header}
-          maintainVisibleContentPosition={{ disabled: true }}
+          windowSize={5}
           keyboardShouldPersistTaps="handled"
         />
       )}
