@@ -1,3 +1,4 @@
+import { createStore } from 'zustand/vanilla';
 import type { PackEntry } from '../../catalog/pack-entry';
 import type { ReadPiece } from '../../quran/pieces';
 import { installedPacks } from '../downloads/pack-state';
@@ -23,13 +24,16 @@ export interface Indexes {
   sound(): Slot<SoundIndex>;
   translations(): { pack: PackEntry; slot: Slot<WordIndex> }[];
   forgetFailures(): void;
+  /** Tells when an index has loaded or failed, and when a translation comes or goes. */
+  subscribe(listener: () => void): () => void;
 }
 
 const nameOf = ({ id, version }: PackEntry): string => `${id}/${version}`;
 
-/** Calls `onChange` when an index has loaded or failed, and when a translation comes or goes. */
-export function createIndexes(sources: IndexSources, onChange: () => void): Indexes {
+export function createIndexes(sources: IndexSources): Indexes {
   const { readPiece, packs } = sources;
+  const changes = createStore(() => ({}));
+  const onChange = (): void => changes.setState({});
   const slots = new Map<string, Slot<unknown>>();
   const installed = (): PackEntry[] => installedPacks(packs.getState(), 'translation');
   let names = installed().map(nameOf);
@@ -64,6 +68,7 @@ export function createIndexes(sources: IndexSources, onChange: () => void): Inde
     arabic: () => slotOf('arabic', () => loadArabicIndex(readPiece)),
     sound: () => slotOf('sound', () => readPiece(SOUND_PIECE).then(unpackSoundIndex)),
     translations: () => installed().map((pack) => ({ pack, slot: translation(pack) })),
+    subscribe: changes.subscribe,
     forgetFailures: () => slots.forEach(({ failed }, name) => failed && slots.delete(name)),
   };
 }

@@ -8,8 +8,7 @@ import { ARABIC_LETTER } from './text/letters';
 import { termsOf } from './text/terms';
 import { findTranslation } from './translations/find-translation';
 
-export const SCOPES = ['all', 'arabic', 'translation', 'surahs'] as const;
-export type Scope = (typeof SCOPES)[number];
+export type Scope = 'all' | 'arabic' | 'translation' | 'surahs';
 
 /** Of a pasted page, only this many characters are looked for. */
 export const MAX_QUERY = 300;

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
+import type { ClockPort } from '../ports/clock';
 import type { ReadableStore } from '../records/stored-value';
-import { createIndexes, type IndexSources } from './indexes';
+import type { Indexes } from './indexes';
 import { clipQuery, findAtOnce, wantsSound, type Request, type Results } from './results';
 import { inSlices } from './slices';
 import { findSound } from './sound/find-sound';
@@ -15,14 +16,14 @@ export interface Search extends ReadableStore<Results | null> {
   type(request: Request): void;
   /** Searches now. */
   submit(request: Request): void;
-  /** Opens the translations' indexes ahead of the first query, building those that are new. */
-  prepare(): void;
+  /** Searches again, after something failed to open. */
+  retry(): void;
+  /** Opens the translations' indexes ahead of the first query, and keeps the results current. Returns what ends it. */
+  start(): () => void;
 }
 
-export function createSearch(sources: IndexSources): Search {
-  const { clock } = sources;
+export function createSearch(indexes: Indexes, clock: ClockPort): Search {
   const { setState, ...store } = createStore<Results | null>(() => null);
-  const indexes = createIndexes(sources, () => void (current && run(current)));
   let current: Request | undefined;
   let cancelWait = (): void => {};
   let turn = 0;
@@ -34,10 +35,13 @@ export function createSearch(sources: IndexSources): Search {
     if (!wantsSound(results)) return setState(results, true);
 
     const { index, failed = false } = indexes.sound();
-    setState({ ...results, pending: results.pending || !failed, failed: results.failed || failed }, true);
-    if (!index) return;
+    const soFar = { ...results, pending: results.pending || !failed, failed: results.failed || failed };
+    if (!index) return setState(soFar, true);
+    // When the sounds take more than one slice, the rest is shown without them.
+    const cancel = clock.after(0, () => wanted() && setState(soFar, true));
     const isWords = results.translations.some(({ found }) => found.count > 0);
     const sound = await inSlices(clock, findSound(index, clipQuery(request.query), isWords), wanted);
+    cancel();
     if (sound && wanted()) setState({ ...results, sound }, true);
   }
 
@@ -64,5 +68,18 @@ export function createSearch(sources: IndexSources): Search {
     else if (wantsSound({ ...request, isReference: /\d/.test(request.query) })) indexes.sound();
   }
 
-  return { ...store, type, submit, prepare: () => void indexes.translations() };
+  function start(): () => void {
+    const refresh = (): void => {
+      indexes.translations();
+      if (current) void run(current);
+    };
+    const unsubscribe = indexes.subscribe(refresh);
+    refresh();
+    return () => {
+      unsubscribe();
+      stop();
+    };
+  }
+
+  return { ...store, type, submit, start, retry: () => current && submit(current) };
 }

@@ -2,9 +2,8 @@ import { verseAt } from '../../../quran/verse-key';
 import type { ArabicHit, Found } from '../found';
 import { findWords } from '../text/find-words';
 import { ARABIC_LETTER } from '../text/letters';
-import { matchedWords } from '../text/matched-words';
 import { FIT, type Term } from '../text/terms';
-import { entriesOf, type WordIndex } from '../text/word-index';
+import type { WordIndex } from '../text/word-index';
 
 const DAGGER_ALIF = '\u0670';
 const SHORTEST_STEM = 3;
@@ -25,13 +24,13 @@ export function findArabic(index: WordIndex, terms: readonly Term[]): Found<Arab
   // A pasted verse brings its number along.
   const words = terms.filter(({ folded }) => !/^\d+$/.test(folded));
   const arabic = words.every(({ folded }) => ARABIC_LETTER.test(folded)) ? words : [];
-  const { count, matches, best } = findWords(
+  const { count, best, wordsIn } = findWords(
     index,
     arabic.map((term) => asArabic(term, arabic.length === 1)),
   );
   const hitAt = (verse: number): ArabicHit => ({
     key: verseAt(verse),
-    words: matchedWords(entriesOf(index, verse), matches).map(({ at }) => at + 1),
+    words: wordsIn(verse).map(({ at }) => at + 1),
   });
   return { count, first: (limit) => best(limit).map(hitAt) };
 }

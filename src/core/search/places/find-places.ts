@@ -3,7 +3,7 @@ import { parseVerseKey, verseKey, verseOf, type VerseKey } from '../../../quran/
 import { DISTANCE, knowName, nameDistance, readName } from './names';
 import { NAMED_VERSES } from './other-names';
 import { readReference, unitsByWord, type Reference, type Unit } from './reference';
-import { createSurahFinder, listed, type SurahNames } from './surah-finder';
+import { createSurahFinder, listed, type NearSurah, type SurahNames } from './surah-finder';
 
 export interface Place {
   unit: Unit;
@@ -11,6 +11,8 @@ export interface Place {
   number: number;
   /** The verse that it opens. */
   key: VerseKey;
+  /** What a surah was found by. */
+  by?: NearSurah['by'];
 }
 
 export interface Places {
@@ -24,7 +26,7 @@ export interface Places {
 
 /** What the interface language calls things. */
 export interface Vocabulary {
-  surahNames: readonly SurahNames[];
+  surahNames: SurahNames;
   unitWords: Partial<Record<Unit, string>>;
 }
 
@@ -88,7 +90,7 @@ export function createPlaceFinder({ surahNames, unitWords }: Vocabulary): PlaceF
       .filter(({ names }) => names.some((known) => nameDistance(whole, known) <= DISTANCE.close))
       .map(({ key }): Place => ({ unit: 'verse', number: verseOf(key), key }));
     const near = findSurahs(name && name !== query ? readName(name) : whole);
-    return { places, surahs: near.flatMap(({ surah }) => placeOf('surah', surah)), isReference: false };
+    return { places, surahs: near.map(({ surah, by }) => ({ ...placeOf('surah', surah)[0], by })), isReference: false };
   }
 
   return (query) => {

@@ -1,6 +1,6 @@
 /** Names by which surahs are also well known: their older titles, and the words they open with. */
 export const OTHER_NAMES: Readonly<Record<number, string>> = {
-  1: "Al-Hamd, Umm al-Kitab, Umm al-Qur'an, الحمد, أم الكتاب, أم القرآن",
+  1: "Al-Fateha, Al-Hamd, Umm al-Kitab, Umm al-Qur'an, الحمد, أم الكتاب, أم القرآن",
   3: 'Al-Imran, عمران',
   9: "Bara'ah, براءة",
   17: "Bani Isra'il, Subhan, بني إسرائيل",
@@ -13,6 +13,7 @@ export const OTHER_NAMES: Readonly<Record<number, string>> = {
   41: 'Ha Mim Sajdah, Ha Mim as-Sajdah, حم السجدة, حم سجدة',
   45: "Ash-Shari'ah, الشريعة",
   47: 'Al-Qital, القتال',
+  48: 'Al-Fat-h, Fetih, Fatah',
   50: 'قاف',
   58: 'Al-Mujadalah',
   60: 'Al-Mumtahinah',
@@ -22,10 +23,12 @@ export const OTHER_NAMES: Readonly<Record<number, string>> = {
   76: 'Ad-Dahr, Hal Ata, الدهر',
   78: "'Amma, عم",
   83: 'At-Tatfif, التطفيف',
+  93: 'Ad-Dhuha, Dhuha',
   94: 'Al-Inshirah, Alam Nashrah, الانشراح, ألم نشرح',
   96: 'Iqra, اقرأ',
   98: 'Lam Yakun, لم يكن',
   99: 'Az-Zilzal, الزلزال',
+  103: 'Asar',
   105: 'Alam Tara',
   106: "Li'ilafi",
   111: 'Al-Lahab, Tabbat, اللهب, تبت',

@@ -1,3 +1,4 @@
+import { ENGLISH_MEANINGS } from '../../../quran/generated/search-meanings';
 import { SURAHS } from '../../../quran/surahs';
 import { knowName, meaningDistance, meaningWords, nameDistance, type Name } from './names';
 import { OTHER_MEANINGS, OTHER_NAMES } from './other-names';
@@ -8,6 +9,7 @@ export type SurahNames = Readonly<Record<string, readonly string[]>>;
 export interface NearSurah {
   surah: number;
   distance: number;
+  by: 'name' | 'meaning';
 }
 
 /** How much further than the nearest a surah may be, which leaves room for names that start with the query. */
@@ -17,14 +19,14 @@ const SECOND_CHOICE = 0.5;
 export const listed = (names = ''): string[] => names.split(', ').filter(Boolean);
 
 /** Gives the surahs that a name may mean, nearest first. */
-export function createSurahFinder(languages: readonly SurahNames[]): (query: Name) => NearSurah[] {
+export function createSurahFinder(local: SurahNames): (query: Name) => NearSurah[] {
   const names = SURAHS.flatMap(({ id, nameArabic, nameTranslit }) => {
-    const own = new Set([nameArabic, nameTranslit, ...languages.map((language) => language[id][0])]);
+    const own = new Set([nameArabic, nameTranslit, local[id][0]]);
     const all = [...Array.from(own), ...listed(OTHER_NAMES[id])];
     return all.map((name) => ({ surah: id, name: knowName(name), extra: own.has(name) ? 0 : SECOND_CHOICE }));
   });
   const meanings = SURAHS.flatMap(({ id }) => {
-    const own = languages.map((language) => language[id][1]);
+    const own = [local[id][1], ENGLISH_MEANINGS[id - 1]];
     const others = listed(OTHER_MEANINGS[id]);
     const all = new Set([...own, ...others, ...(others.length > 1 ? [OTHER_MEANINGS[id]] : [])]);
     return Array.from(all, (text) => ({
@@ -35,13 +37,14 @@ export function createSurahFinder(languages: readonly SurahNames[]): (query: Nam
   });
 
   return (query) => {
-    const nearest = new Map<number, number>();
-    const note = (surah: number, distance: number): void => {
-      if (distance < Infinity && distance < (nearest.get(surah) ?? Infinity)) nearest.set(surah, distance);
+    const nearest = new Map<number, NearSurah>();
+    const note = (surah: number, distance: number, by: NearSurah['by']): void => {
+      if (distance < Infinity && distance < (nearest.get(surah)?.distance ?? Infinity))
+        nearest.set(surah, { surah, distance, by });
     };
-    names.forEach(({ surah, name, extra }) => note(surah, nameDistance(query, name) + extra));
-    meanings.forEach(({ surah, words, extra }) => note(surah, meaningDistance(query, words) + extra));
-    return Array.from(nearest, ([surah, distance]) => ({ surah, distance }))
+    names.forEach(({ surah, name, extra }) => note(surah, nameDistance(query, name) + extra, 'name'));
+    meanings.forEach(({ surah, words, extra }) => note(surah, meaningDistance(query, words) + extra, 'meaning'));
+    return Array.from(nearest.values())
       .sort((a, b) => a.distance - b.distance || a.surah - b.surah)
       .filter(({ distance }, _, [best]) => distance <= best.distance + MARGIN);
   };

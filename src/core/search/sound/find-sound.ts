@@ -9,7 +9,7 @@ import { WINDOW, type SoundIndex } from './sound-index';
 
 const FEWEST_SOUNDS = 4;
 const MOST_SOUNDS = 60;
-/** The search ends after this many windows in a row without a match. */
+/** The search ends after this many windows in a row without a match; later while it has no close one. */
 const PATIENCE = 150;
 /** How much worse than the best a match may be. */
 const MARGIN = 6;
@@ -51,6 +51,14 @@ function hitOf({ sounds, verseStarts }: SoundIndex, verse: number, { start, end 
   return { key: verseAt(verse), words: range(first, Math.max(first, wordAt(end - 2))) };
 }
 
+function toleranceFor(query: string, sounds: number, onlyClose: boolean): number {
+  const beyondFewest = sounds - FEWEST_SOUNDS;
+  if (onlyClose) return Math.floor(COST.slight + beyondFewest / 2);
+  // However short, a few words may hold a slip of the finger.
+  const oneSlip = query.includes(' ') && query.length >= 10 ? COST.wrong + COST.likely : 0;
+  return Math.max(oneSlip, Math.floor(COST.likely + beyondFewest * 1.6));
+}
+
 export const canBeHeard = (query: string): boolean => hear(query).length >= FEWEST_SOUNDS;
 
 /**
@@ -60,13 +68,12 @@ export const canBeHeard = (query: string): boolean => hear(query).length >= FEWE
 export function* findSound(index: SoundIndex, query: string, onlyClose: boolean): Generator<void, Found<ArabicHit>> {
   const heard = hear(query).slice(0, MOST_SOUNDS);
   if (heard.length < FEWEST_SOUNDS) return NOT_FOUND;
-  const beyondFewest = heard.length - FEWEST_SOUNDS;
-  let limit = Math.floor(onlyClose ? 1 + beyondFewest / 2 : 2 + beyondFewest * 1.6);
+  let limit = toleranceFor(query, heard.length, onlyClose);
 
   const matches = new Map<number, Match>();
   let misses = 0;
   for (const windows of likelyWindows(index, heard)) {
-    for (let at = 0; at < windows.length && misses < PATIENCE; at++) {
+    for (let at = 0; at < windows.length && misses < (limit > MARGIN + COST.likely ? 4 : 1) * PATIENCE; at++) {
       const match = matchIn(index, heard, windows[at], limit);
       misses = match ? 0 : misses + 1;
       if (match) {

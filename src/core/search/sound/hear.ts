@@ -43,7 +43,7 @@ function describe(key: string, last: boolean): Spelling {
     return isVowel(sound) && isVowel(sounds[0]) ? COST.vowel : COST.wrong;
   });
   // Two letters may be two sounds after all, like the s and h of "ashab".
-  const second = key.length === 2 ? placesOf(SPELLINGS[key[1]].split('/')[0]) : [];
+  const second = key.length === 2 && !isVowel(sounds[0]) ? placesOf(SPELLINGS[key[1]].split('/')[0]) : [];
   const skips = byByte((sound) => (second.includes(sound) ? 0 : isVowel(sound) ? COST.vowel : COST.consonant));
   // People quote words as they sound alone, without their endings.
   for (const sound of placesOf('aiuh')) skips[sound | ENDS_WORD] = Math.min(skips[sound], COST.likely);

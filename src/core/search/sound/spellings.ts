@@ -4,7 +4,7 @@
  */
 // prettier-ignore
 export const SPELLINGS: Record<string, string> = {
-  a: 'a', e: 'a/i', ee: 'i/a', i: 'i', y: 'i', o: 'au', oo: 'au', u: 'u', w: 'u', v: 'u',
+  a: 'a', e: 'a/i', ee: 'i/a', i: 'i', y: 'i', o: 'au', oo: 'u/a', u: 'u', w: 'u', v: 'u',
   b: 'b', p: 'bf', f: 'f', ph: 'f', m: 'm/n', n: 'n/m', ng: 'n', l: 'l', r: 'r',
   t: 'tṭ', th: 'ṯṭ/ḏẓt', ts: 'ṯ', d: 'dḍ/ḏẓ', dh: 'ḏḍẓ/d', dz: 'ḏẓ/zjḍ', z: 'zḏẓ/ḍ', zh: 'ẓ/ḏzj',
   s: 'sṣṯ/š', sh: 'šṣ/s', sy: 'š/s', ch: 'š/ḫ', sch: 'š', j: 'j/izḏẓ', dj: 'j', c: 'j/kqsṣ',

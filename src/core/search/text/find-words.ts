@@ -1,16 +1,19 @@
 import { UNSPACED } from './letters';
+import { matchedWords, type MatchedWord } from './matched-words';
+import { bestFit, phraseFinder } from './phrases';
 import { splitTerm } from './split-term';
 import { FIT, matchTerm, type Term, type TermMatch } from './terms';
-import { itemOf, type WordIndex } from './word-index';
+import { entriesOf, type WordIndex } from './word-index';
 
 export interface WordMatches {
   count: number;
-  matches: readonly TermMatch[];
   /** The places of the best verses, best first, and in the Quran's order where they are as good. */
   best(limit: number): number[];
+  /** The words to highlight in a verse: the phrase if it is there, and otherwise each term. */
+  wordsIn(verse: number): MatchedWord[];
 }
 
-const NOTHING: WordMatches = { count: 0, matches: [], best: () => [] };
+const NOTHING: WordMatches = { count: 0, best: () => [], wordsIn: () => [] };
 
 /** For each verse, the fit of the term that fits it worst; 0 when it lacks one. */
 function fitsOfVerses(index: WordIndex, matches: readonly TermMatch[]): { fits: Uint8Array; count: number } {
@@ -39,36 +42,6 @@ function fitsOfVerses(index: WordIndex, matches: readonly TermMatch[]): { fits: 
   return { fits, count };
 }
 
-/** Gives the fit of a verse's best run of the terms in their order; 0 when it has none. */
-function phraseFinder({ words, verseStarts, spellings }: WordIndex, matches: readonly TermMatch[]) {
-  const { starts } = spellings;
-  const first = matches[0].fits;
-
-  function fitFrom(term: number, at: number, end: number): number {
-    const fit = at < end ? matches[term].fits[words[at]] : 0;
-    if (fit === 0 || term === matches.length - 1) return fit;
-    let next = at + 1;
-    while (next < end && starts[words[next]] === starts[words[next] + 1]) next++;
-    let rest = fitFrom(term + 1, next, end);
-    if (rest === 0 && matches[term + 1].fits[words[at]] > 0) {
-      // What is typed as two words may be written as one: a hyphenated pair, an Arabic vocative, a run of Chinese.
-      const joined = matches[term].term.folded + matches[term + 1].term.folded;
-      if (itemOf(spellings, words[at]).includes(joined)) rest = fitFrom(term + 1, at, end);
-    }
-    return fit < rest ? fit : rest;
-  }
-
-  return (verse: number): number => {
-    let best = 0;
-    for (let at = verseStarts[verse], end = verseStarts[verse + 1]; at < end; at++) {
-      if (first[words[at]] === 0) continue;
-      const fit = fitFrom(0, at, end);
-      if (fit > best) best = fit;
-    }
-    return best;
-  };
-}
-
 const TIER = FIT.asTyped + 1;
 
 /** The exact phrase, then whole words in any order, then parts of words. */
@@ -92,7 +65,8 @@ export function findWords(index: WordIndex, terms: readonly Term[]): WordMatches
   if (matches.length === 0) return NOTHING;
 
   let { fits, count } = fitsOfVerses(index, matches);
-  const phraseFitOf = matches.length === 1 ? (verse: number) => fits[verse] : phraseFinder(index, matches);
+  const phrasesIn = phraseFinder(index, matches);
+  const phraseFitOf = (verse: number): number => (matches.length === 1 ? fits[verse] : bestFit(phrasesIn(verse)));
   if (phraseOnly && count > 0) {
     fits = fits.map((fit, verse) => fit && phraseFitOf(verse));
     count = fits.filter(Boolean).length;
@@ -111,5 +85,11 @@ export function findWords(index: WordIndex, terms: readonly Term[]): WordMatches
     }
     return byRank.flatMap((verses) => verses.slice(0, limit)).slice(0, limit);
   }
-  return { count, matches, best };
+
+  function wordsIn(verse: number): MatchedWord[] {
+    const least = Math.min(fits[verse], FIT.attached);
+    const phrases = matches.length > 1 ? phrasesIn(verse).filter(({ fit }) => fit >= least) : [];
+    return matchedWords(entriesOf(index, verse), matches, phrases);
+  }
+  return { count, best, wordsIn };
 }

@@ -1,3 +1,4 @@
+import type { Phrase } from './phrases';
 import { FIT, type TermMatch } from './terms';
 
 export interface MatchedWord {
@@ -7,16 +8,23 @@ export interface MatchedWord {
   terms: string[];
 }
 
-/** The words of a verse to highlight. Where a term is there as a word, "the" in "other" is left alone. */
-export function matchedWords(entries: readonly number[], matches: readonly TermMatch[]): MatchedWord[] {
+/**
+ * The words that answer the terms, within the phrases if there are any.
+ * Where a term is there as a word, "the" in "other" is left alone.
+ */
+export function matchedWords(
+  entries: ArrayLike<number>,
+  matches: readonly TermMatch[],
+  phrases: readonly Phrase[],
+): MatchedWord[] {
   const words: MatchedWord[] = [];
   for (const { fits, term } of matches) {
     let best = 0;
     for (let at = 0; at < entries.length; at++) if (fits[entries[at]] > best) best = fits[entries[at]];
-    const least = Math.min(best, FIT.stem);
+    const least = phrases.length > 0 ? FIT.inside : Math.min(best, FIT.stem);
     for (let at = 0; at < entries.length; at++) {
       if (fits[entries[at]] >= least) (words[at] ??= { at, terms: [] }).terms.push(term.folded);
     }
   }
-  return words.filter(Boolean);
+  return words.filter(({ at }) => phrases.length === 0 || phrases.some(({ first, last }) => first <= at && at <= last));
 }

@@ -30,8 +30,8 @@ export interface WordIndex {
 export const itemOf = ({ text, starts }: StringList, item: number): string =>
   text.slice(starts[item], starts[item + 1]);
 
-export const entriesOf = ({ words, verseStarts }: WordIndex, verse: number): number[] =>
-  Array.from(words.subarray(verseStarts[verse], verseStarts[verse + 1]));
+export const entriesOf = ({ words, verseStarts }: WordIndex, verse: number): WordIndex['words'] =>
+  words.subarray(verseStarts[verse], verseStarts[verse + 1]);
 
 export function listStrings(items: readonly string[]): StringList {
   const starts = new Uint32Array(items.length + 1);

@@ -1,13 +1,12 @@
 import { verseAt } from '../../../quran/verse-key';
 import type { Found, Span, TranslationHit } from '../found';
 import { findWords } from '../text/find-words';
-import { matchedWords } from '../text/matched-words';
 import type { Term } from '../text/terms';
 import { entriesOf, itemOf, type WordIndex } from '../text/word-index';
 import { spansIn } from './spans';
 
 export function findTranslation(index: WordIndex, terms: readonly Term[]): Found<TranslationHit> {
-  const { count, matches, best } = findWords(index, terms);
+  const { count, best, wordsIn } = findWords(index, terms);
 
   function hitAt(verse: number): TranslationHit {
     const entries = entriesOf(index, verse);
@@ -17,7 +16,7 @@ export function findTranslation(index: WordIndex, terms: readonly Term[]): Found
       words[at] = itemOf(index.written, entries[at]);
       offsets[at + 1] = offsets[at] + words[at].length + 1;
     }
-    const spans = matchedWords(entries, matches).flatMap(({ at, terms }) =>
+    const spans = wordsIn(verse).flatMap(({ at, terms }) =>
       spansIn(words[at], terms).map((span): Span => [offsets[at] + span[0], offsets[at] + span[1]]),
     );
     return { key: verseAt(verse), text: words.join(' '), spans };

@@ -4,14 +4,16 @@ import { UNSPACED } from '../text/letters';
 import { startWordIndex, type WordIndex } from '../text/word-index';
 
 const VERSES_A_STEP = 20;
+const NINE = 0x39;
 
-/** "Qur'an," is found as quran, qur and an; "all-knowing" as allknowing, all and knowing. */
+/** "Qur'an," is found as quran, qur and an; "all-knowing" as allknowing, all and knowing; "sign814" as sign too. */
 function spellWord(word: string): string {
   const folded = fold(word);
-  if (!folded.includes(' ') && !folded.includes("'")) return folded && ` ${folded}`;
+  const endsInDigit = folded.charCodeAt(folded.length - 1) <= NINE;
+  if (!endsInDigit && !folded.includes(' ') && !folded.includes("'")) return folded && ` ${folded}`;
   const parts = folded.split(' ');
   const unbroken = parts.map((part) => part.replaceAll("'", ''));
-  const forms = new Set([unbroken.join(''), ...unbroken, ...parts.flatMap((part) => part.split("'"))]);
+  const forms = new Set([unbroken.join(''), ...unbroken, ...parts.flatMap((part) => part.split(/['\d]+/))]);
   return Array.from(forms, (form) => form && ` ${form}`).join('');
 }
 

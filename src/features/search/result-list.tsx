@@ -1,0 +1,91 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Results } from '../../core/search/results';
+import { sum } from '../../quran/numbers';
+import { Announcement } from '../../ui/announcement';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Divider, Section } from '../../ui/section';
+import { space } from '../../ui/tokens';
+import { joinFacts } from '../common/names';
+import { NotLoaded } from '../common/not-loaded';
+import { useSettings } from '../common/services';
+import { authorOf, titleOf } from '../downloads/pack-names';
+import { DownloadPrompt } from './download-prompt';
+import { groupsOf, itemsOf, type Group, type Item } from './items';
+import { ArabicRow, PlaceRow, TranslationRow } from './result-rows';
+
+const NO_PAGES = {};
+
+function Heading({ group: { title, count } }: { group: Group }): ReactElement {
+  const { t } = useTranslation();
+  const name =
+    typeof title === 'string' ? t(`search.groups.${title}`) : joinFacts(t, titleOf(title).name, authorOf(title));
+  return <Section title={t('search.groupAndCount', { name, number: count })} />;
+}
+
+const Between = ({ leadingItem, trailingItem }: { leadingItem: Item; trailingItem: Item }): ReactElement | null =>
+  leadingItem.kind === 'heading' || trailingItem.kind === 'heading' ? null : <Divider />;
+
+export const ResultList = memo(function ResultList({ results, onRetry }: { results: Results; onRetry?(): void }) {
+  const { t } = useTranslation();
+  const list = useRef<FlashListRef<Item>>(null);
+  const shownIds = useSettings((settings) => settings.translationIds);
+  const asked = `${results.scope} ${results.query}`;
+  const [opened, setOpened] = useState<{ asked: string; pages: Record<string, number> }>();
+  const pages: Record<string, number> = opened?.asked === asked ? opened.pages : NO_PAGES;
+  const groups = useMemo(() => groupsOf(results, shownIds), [results, shownIds]);
+  const items = useMemo(() => itemsOf(groups, pages), [groups, pages]);
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [asked]);
+
+  const showMore = ({ id }: Group): void => setOpened({ asked, pages: { ...pages, [id]: (pages[id] ?? 0) + 1 } });
+  function renderItem({ item }: { item: Item }): ReactElement {
+    switch (item.kind) {
+      case 'heading':
+        return <Heading group={item.group} />;
+      case 'more':
+        return <Button kind="quiet" label={t('search.showMore')} onPress={() => showMore(item.group)} />;
+      case 'place':
+        return <PlaceRow place={item.place} />;
+      case 'translation':
+        return <TranslationRow hit={item.hit} pack={item.pack} />;
+      default:
+        return <ArabicRow hit={item.hit} bySound={item.kind === 'sound'} />;
+    }
+  }
+
+  const { pending, failed, scope, isReference } = results;
+  const count = sum(groups.map((group) => group.count));
+  const footer = (
+    <>
+      {(pending || failed) && <NotLoaded retry={pending ? undefined : onRetry} />}
+      {!pending && !failed && count === 0 && (
+        <EmptyState title={t('search.nothing')} message={t(isReference ? 'search.noSuchPlace' : 'search.tryOther')} />
+      )}
+      {!pending && !isReference && (scope === 'all' || scope === 'translation') && <DownloadPrompt />}
+    </>
+  );
+  return (
+    <>
+      <Announcement variant="caption" color="inkSoft" style={styles.count}>
+        {pending ? t('search.searching') : t('search.results', { count })}
+      </Announcement>
+      <FlashList
+        ref={list}
+        data={items}
+        renderItem={renderItem}
+        getItemType={({ kind }) => kind}
+        ItemSeparatorComponent={Between}
+        ListFooterComponent={footer}
+        onEndReached={() => groups.length === 1 && items[items.length - 1].kind === 'more' && showMore(groups[0])}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({ count: { paddingHorizontal: space.lg } });
