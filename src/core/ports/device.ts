@@ -1,6 +1,10 @@
 export interface DevicePort {
   /** The reader's languages as BCP 47 tags, most wanted first. */
   languages(): readonly string[];
+  /** The link that opened the app, if one did. */
+  openingLink(): Promise<string | null | undefined>;
+  /** Reports links opened while a phone app is running. */
+  onLink(listener: (link: string) => void): () => void;
   onActiveChange(listener: (active: boolean) => void): () => void;
   /** Keeps the screen on until the returned function is called. */
   keepAwake(): () => void;

@@ -1,0 +1,59 @@
+import * as v from 'valibot';
+import { VerseKeySchema } from '../../catalog/fields';
+import { PAGES } from '../../quran/divisions';
+import type { VerseKey } from '../../quran/verse-key';
+import type { ClockPort } from '../ports/clock';
+import type { StoragePort } from '../ports/storage';
+import type { SaveFailure, SaveResult } from '../records/saving';
+import { createStoredValue, type StoredValue } from '../records/stored-value';
+
+export const BookmarkSchema = v.object({
+  verseKey: VerseKeySchema,
+  page: v.pipe(v.number(), v.check(PAGES.has)),
+  view: v.picklist(['mushaf', 'verse']),
+  updatedAt: v.pipe(v.string(), v.isoTimestamp()),
+});
+
+export const BookmarksSchema = v.object({
+  /** Where the reader last was. */
+  reading: v.nullable(BookmarkSchema),
+  /** The place last bookmarked by hand, which reading on does not move. */
+  marked: v.nullable(BookmarkSchema),
+});
+
+export type Bookmark = v.InferOutput<typeof BookmarkSchema>;
+export type Bookmarks = v.InferOutput<typeof BookmarksSchema>;
+export type ReaderView = Bookmark['view'];
+
+export interface BookmarkStore extends StoredValue<Bookmarks> {
+  moveTo(verseKey: VerseKey, view: ReaderView): Promise<SaveResult>;
+  mark(verseKey: VerseKey, view: ReaderView): Promise<SaveResult>;
+}
+
+interface Needs {
+  storage: StoragePort;
+  clock: ClockPort;
+  onSaveFailure?(failure: SaveFailure): void;
+}
+
+export function createBookmark({ clock, ...needs }: Needs): BookmarkStore {
+  const initial: Bookmarks = { reading: null, marked: null };
+  const stored = createStoredValue({ ...needs, key: 'bookmark', version: 1, schema: BookmarksSchema, initial });
+  const at = (verseKey: VerseKey, view: ReaderView): Bookmark => ({
+    verseKey,
+    page: PAGES.of(verseKey),
+    view,
+    updatedAt: new Date(clock.now()).toISOString(),
+  });
+  return {
+    ...stored,
+    moveTo(verseKey, view) {
+      const reading = at(verseKey, view);
+      return stored.update((bookmarks) => ({ ...bookmarks, reading }));
+    },
+    mark(verseKey, view) {
+      const place = at(verseKey, view);
+      return stored.update(() => ({ reading: place, marked: place }));
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Bookmark } from '../../core/bookmark/bookmark';
+import { JUZS } from '../../quran/divisions';
+import { FIRST_VERSE } from '../../quran/verse-key';
+import { band } from '../../ui/ornaments/compositions';
+import { Medallion } from '../../ui/ornaments/medallion';
+import { Ornamented } from '../../ui/ornaments/ornamented';
+import { Text } from '../../ui/text';
+import { makeStyles } from '../../ui/theme';
+import { radius, space } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { useSize } from '../../ui/use-size';
+import { joinFacts, useNames } from '../common/names';
+import { useOpenVerse } from '../common/routes';
+
+const BAND_HEIGHT = 18;
+
+export function ContinueCard({ place }: { place: Bookmark | null }): ReactElement {
+  const { t } = useTranslation();
+  const names = useNames();
+  const openVerse = useOpenVerse();
+  const styles = useStyles();
+  const [size, onLayout] = useSize();
+  return (
+    <Touchable
+      testID="continue-reading"
+      onPress={() => openVerse(place?.verseKey ?? FIRST_VERSE, place?.view)}
+      style={styles.card}
+    >
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          {place && (
+            <Text variant="label" color="gilt">
+              {t('home.continue')}
+            </Text>
+          )}
+          <Text variant="title" color="onPanel">
+            {place ? names.reference(place.verseKey) : t('home.start')}
+          </Text>
+          <Text variant="caption" color="onPanel">
+            {place
+              ? joinFacts(
+                  t,
+                  t('quran.pageNumber', { number: place.page }),
+                  t('quran.juzNumber', { number: JUZS.of(place.verseKey) }),
+                )
+              : t('quran.verses', { count: 7 })}
+          </Text>
+        </View>
+        <Medallion size={84} color="gilt" />
+      </View>
+      <View onLayout={onLayout} style={styles.band}>
+        {size && <Ornamented composition={band} width={size.width} height={BAND_HEIGHT} color="gilt" />}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: {
+    gap: space.md,
+    marginHorizontal: space.lg,
+    marginBottom: space.sm,
+    padding: space.lg,
+    borderRadius: radius.control,
+    backgroundColor: colors.panel,
+  },
+  body: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  texts: { flex: 1, gap: 2 },
+  band: { height: BAND_HEIGHT, opacity: 0.7, overflow: 'hidden' },
+}));

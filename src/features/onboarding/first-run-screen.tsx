@@ -1,0 +1,99 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/button';
+import { Medallion } from '../../ui/ornaments/medallion';
+import { Text } from '../../ui/text';
+import { makeStyles } from '../../ui/theme';
+import { column, radius, space } from '../../ui/tokens';
+import { useNavigate } from '../common/routes';
+import { Paper } from '../common/screen';
+import { useServices } from '../common/services';
+import { TranslationPicker } from '../downloads/translation-picker';
+import { LanguageList } from '../settings/language-list';
+import { LookSettings } from '../settings/look-settings';
+
+const STEPS = [
+  { title: 'firstRun.language', content: <LanguageList /> },
+  { title: 'firstRun.translation', content: <TranslationPicker /> },
+  {
+    title: 'firstRun.look',
+    content: (
+      <ScrollView>
+        <LookSettings />
+      </ScrollView>
+    ),
+  },
+] as const;
+
+export function FirstRunScreen(): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { settings } = useServices();
+  const navigation = useNavigate();
+  const styles = useStyles();
+  const [step, setStep] = useState(0);
+  const last = step === STEPS.length - 1;
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || step === 0) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStep(step - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [step]);
+
+  function next(): void {
+    void settings.set({ onboarded: last, uiLanguage: i18n.language });
+    if (last) navigation.popTo('Tabs');
+    else setStep(step + 1);
+  }
+
+  return (
+    <Paper>
+      <KeyboardAvoidingView behavior="padding" style={[column, styles.fill]}>
+        <View style={styles.header}>
+          <View style={styles.fill}>
+            <Text variant="caption" color="gilt">
+              {t('firstRun.step', { step: step + 1, steps: STEPS.length })}
+            </Text>
+            <Text role="heading" aria-level={1} aria-live="polite" variant="title" color="onPanel">
+              {t(STEPS[step].title)}
+            </Text>
+          </View>
+          <Medallion size={72} color="gilt" />
+        </View>
+        <View key={step} style={styles.fill}>
+          {STEPS[step].content}
+        </View>
+        <View style={styles.footer}>
+          {step > 0 && <Button kind="quiet" label={t('common.back')} onPress={() => setStep(step - 1)} />}
+          <Button label={t(last ? 'firstRun.finish' : 'firstRun.next')} onPress={next} style={styles.next} />
+        </View>
+      </KeyboardAvoidingView>
+    </Paper>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    margin: space.lg,
+    padding: space.lg,
+    borderRadius: radius.control,
+    backgroundColor: colors.panel,
+  },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.line,
+  },
+  next: { flexGrow: 1 },
+}));

@@ -1,0 +1,16 @@
+import { createContext, useContext } from 'react';
+import type { StoreApi } from 'zustand';
+import type { Reading } from '../../core/reading/reading';
+import type { VerseKey } from '../../quran/verse-key';
+
+export type OpenSheet =
+  { kind: 'go-to'; verse?: undefined } | { kind: 'actions' | 'word' | 'tafsir'; verse: VerseKey; word?: number } | null;
+
+export interface Reader extends Reading {
+  sheet: StoreApi<OpenSheet>;
+  openSheet(sheet: OpenSheet): void;
+}
+
+export const ReaderContext = createContext<Reader | null>(null);
+
+export const useReader = (): Reader => useContext(ReaderContext) as Reader;

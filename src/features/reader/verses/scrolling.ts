@@ -1,0 +1,98 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { createStore, type StoreApi } from 'zustand';
+import type { ClockPort } from '../../../core/ports/clock';
+import type { PlaceStore } from '../../../core/reading/place';
+import { verseOf, type VerseKey } from '../../../quran/verse-key';
+
+/** The verse being read is the one this far below the top, so that a sliver of the one above does not count. */
+const READING_LINE = 40;
+/** A scroll this long after the rows last moved is the reader's even without a touch, as from a screen reader. */
+const QUIET_MS = 500;
+
+export interface Scrolling {
+  offset: StoreApi<number>;
+  /** Where a verse's row begins in the list, once that is known. */
+  topOf(verse: VerseKey): number | undefined;
+  attach(list: FlashListRef<VerseKey> | null): (() => void) | undefined;
+  onLaidOut(): void;
+  onReaderInput(): void;
+  onScroll(offset: number): void;
+}
+
+/**
+ * Holds the place's verse at the top of one surah's list while rows are measured and translations arrive, until the
+ * reader scrolls. From then on the place follows the list.
+ */
+export function createScrolling(place: PlaceStore, verses: readonly VerseKey[], clock: ClockPort): Scrolling {
+  const offset = createStore(() => 0);
+  let list: FlashListRef<VerseKey> | null = null;
+  let held = true;
+  let seeking = false;
+  let movedAt = clock.now();
+
+  function topOf(verse: VerseKey): number | undefined {
+    const layout = list?.getLayout(verseOf(verse) - 1);
+    return list && layout ? layout.y + list.getFirstItemOffset() : undefined;
+  }
+
+  function verseAt(y: number): VerseKey {
+    let index = Math.max(0, list?.getFirstVisibleIndex() ?? 0);
+    while (index + 1 < verses.length && (topOf(verses[index + 1]) ?? Infinity) <= y) index++;
+    return verses[index];
+  }
+
+  function reportShown(): void {
+    if (list)
+      place.shows(
+        held ? place.getState().verse : verseAt(offset.getState()),
+        verseAt(offset.getState() + list.getWindowSize().height),
+      );
+  }
+
+  function hold(): void {
+    const { verse } = place.getState();
+    // The first verse comes with its surah's title.
+    const top = verse === verses[0] ? 0 : topOf(verse);
+    if (!held || seeking || top === undefined) return;
+    movedAt = clock.now();
+    list?.scrollToOffset({ offset: top, animated: false });
+    offset.setState(top);
+    reportShown();
+  }
+
+  async function jump(verse: VerseKey): Promise<void> {
+    held = seeking = true;
+    await list?.scrollToIndex({
+      index: verseOf(verse) - 1,
+      viewOffset: verse === verses[0] ? -list.getFirstItemOffset() : 0,
+    });
+    seeking = false;
+    hold();
+  }
+
+  return {
+    offset,
+    topOf,
+    onLaidOut: hold,
+    attach(attached) {
+      list = attached;
+      const unsubscribe = place.subscribe(({ verse, jumps }, before) => {
+        if (jumps !== before.jumps && verses.includes(verse)) void jump(verse);
+      });
+      return () => {
+        unsubscribe();
+        list = null;
+      };
+    },
+    onReaderInput() {
+      held = false;
+    },
+    onScroll(y) {
+      if (clock.now() - movedAt > QUIET_MS && !seeking && Math.abs(y - offset.getState()) > 1) held = false;
+      offset.setState(y);
+      if (held) return;
+      place.scrolled(verseAt(y + READING_LINE));
+      reportShown();
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { surahOf, verseOf, versesOfSurah } from '../../../quran/verse-key';
+import { useTheme } from '../../../ui/theme';
+import { COLUMN_WIDTH, space } from '../../../ui/tokens';
+import type { Size } from '../../../ui/use-size';
+import { NotLoaded } from '../../common/not-loaded';
+import { useServices, useSettings } from '../../common/services';
+import { useTransliterationWaiting } from '../../pronunciation/use-transliteration';
+import { useDrawable } from '../../verse/use-mushaf';
+import { useReader } from '../reader-context';
+import { createScrolling } from './scrolling';
+import { SurahEnd, SurahStart } from './surah-ends';
+import { VerseRow } from './verse-row';
+
+function SurahList({ surah, width, height }: Size & { surah: number }): ReactElement {
+  const { clock } = useServices();
+  const { place } = useReader();
+  const [{ opening, verses, scrolling }] = useState(() => {
+    const all = versesOfSurah(surah);
+    return { opening: place.getState().verse, verses: all, scrolling: createScrolling(place, all, clock) };
+  });
+  const { attach, onLaidOut, onReaderInput, onScroll } = scrolling;
+  const { mushaf, retry } = useDrawable(opening);
+  const waiting = useTransliterationWaiting(opening);
+  if (!mushaf || waiting) return <NotLoaded retry={retry} />;
+
+  const textWidth = Math.min(width, COLUMN_WIDTH) - 2 * space.lg;
+  return (
+    <View
+      style={styles.fill}
+      onTouchMove={onReaderInput}
+      {...(Platform.OS === 'web' && { onWheel: onReaderInput, onKeyDown: onReaderInput })}
+    >
+      <FlashList
+        ref={attach}
+        testID="verse-list"
+        data={verses}
+        keyExtractor={String}
+        renderItem={({ item }) => (
+          <VerseRow verse={item} width={textWidth} screenHeight={height} scrolling={scrolling} />
+        )}
+        ListHeaderComponent={<SurahStart {...{ mushaf, surah }} width={textWidth} />}
+        ListFooterComponent={<SurahEnd surah={surah} />}
+        initialScrollIndex={verseOf(opening) - 1 || undefined}
+        onCommitLayoutEffect={onLaidOut}
+        onContentSizeChange={onLaidOut}
+        onScrollBeginDrag={onReaderInput}
+        onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
+        scrollEventThrottle={16}
+      />
+    </View>
+  );
+}
+
+/** One surah at a time. Whatever changes the rows' heights opens the list afresh, at the verse being read. */
+export function VerseView({ width, height }: Size): ReactElement {
+  const surah = useStore(useReader().place, ({ verse }) => surahOf(verse));
+  const { language } = useTheme();
+  const rows = useSettings((now) =>
+    [now.arabicSize, now.transSize, now.translationIds, now.showTranslit, now.translitScript, now.wordByWord].join(),
+  );
+  return <SurahList key={[surah, width, language, rows].join()} {...{ surah, width, height }} />;
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

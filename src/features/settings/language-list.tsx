@@ -1,0 +1,69 @@
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { fold } from '../../core/search/text/fold';
+import { LANGUAGES } from '../../i18n/languages';
+import { ChoiceRow, Row } from '../../ui/row';
+import { ScriptText } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+import { space, typeScale } from '../../ui/tokens';
+import { useServices } from '../common/services';
+
+/** The interface's languages. Choosing one changes the interface at once. */
+export function LanguageList(): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { settings } = useServices();
+  const [filter, setFilter] = useState('');
+  // The order is fixed on opening, so that a row does not jump away from the finger that chose it.
+  const [ordered] = useState(() => [
+    ...new Set([...LANGUAGES.filter(({ code }) => code === i18n.language), ...LANGUAGES]),
+  ]);
+  const shown = ordered.filter(({ name, englishName }) => fold(`${name} ${englishName}`).includes(fold(filter)));
+  return (
+    <>
+      <View style={styles.filter}>
+        <TextField
+          icon={Search}
+          label={t('settings.filterLanguages')}
+          value={filter}
+          onChangeText={setFilter}
+          autoCorrect={false}
+        />
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        {shown.length === 0 && <Row label={t('settings.noLanguage')} />}
+        <View role="radiogroup" aria-label={t('settings.language')}>
+          {shown.map(({ code, name, englishName, direction }) => (
+            <ChoiceRow
+              key={code}
+              chosen={code === i18n.language}
+              onPress={() => void settings.set({ uiLanguage: code })}
+              label={
+                <ScriptText language={code} direction={direction} align="layout" size={typeScale.heading}>
+                  {name}
+                </ScriptText>
+              }
+              detail={
+                name !== englishName && (
+                  <ScriptText
+                    language="en"
+                    direction="ltr"
+                    align="layout"
+                    size={typeScale.caption}
+                    leading={1.3}
+                    color="inkSoft"
+                  >
+                    {englishName}
+                  </ScriptText>
+                )
+              }
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ filter: { paddingHorizontal: space.lg, paddingBottom: space.sm } });

@@ -1,0 +1,46 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, useColorScheme } from 'react-native';
+import { useSettings } from '../features/common/services';
+import { matchLanguage } from '../i18n/languages';
+import { DirectionView } from '../ui/direction';
+import { PALETTE_NAMES, paletteColors } from '../ui/palettes';
+import { ThemeContext, type Theme } from '../ui/theme';
+import { dressWindow } from './window';
+
+function useReduceMotion(): boolean {
+  const [reduce, setReduce] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then((enabled) => enabled && setReduce(true));
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduce);
+    return () => subscription.remove();
+  }, []);
+  return reduce;
+}
+
+/** Turns the settings and the interface language into the theme. */
+export function Themed({ children }: { children: ReactNode }): ReactElement {
+  const { language } = useTranslation().i18n;
+  const system = useColorScheme();
+  const dark = useSettings(({ theme }) => (theme === 'system' ? system : theme) === 'dark');
+  const palette = useSettings(
+    (settings) => PALETTE_NAMES.find((name) => name === settings.palette) ?? PALETTE_NAMES[0],
+  );
+  const reduceMotion = useReduceMotion();
+
+  const theme = useMemo((): Theme => {
+    const { direction, leading } = matchLanguage([language]);
+    return { palette, dark, colors: paletteColors(palette, dark), language, direction, leading, reduceMotion };
+  }, [palette, dark, language, reduceMotion]);
+  useEffect(() => dressWindow(theme), [theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={dark ? 'light' : 'dark'} />
+      <DirectionView direction={theme.direction} style={{ flex: 1, backgroundColor: theme.colors.paper }}>
+        {children}
+      </DirectionView>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,46 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(
+    violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`),
+    ),
+  ).toEqual([]);
+}
+
+/** Runs in the page. Lists text that sticks out sideways from the screen or its box, or that a box clips. */
+function cutOffTexts() {
+  const root = [...document.querySelectorAll('[aria-modal=true]')].pop() ?? document.body;
+  const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
+  const found: string[] = [];
+  for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+    const parent = node.parentElement as HTMLElement;
+    if (!node.textContent?.trim() || !parent.checkVisibility() || parent.closest('[aria-hidden=true]:has(*), [inert]'))
+      continue;
+    const range = document.createRange();
+    // Word by word, because the space at a line's end hangs outside its box.
+    const words = [...node.textContent.matchAll(/\S+/g)].map(({ 0: word, index }) => {
+      range.setStart(node as Node, index);
+      range.setEnd(node as Node, index + word.length);
+      return range.getBoundingClientRect();
+    });
+    for (let box: HTMLElement | null = parent; box; box = box.parentElement) {
+      const { display, overflowX, overflowY } = getComputedStyle(box);
+      if (display === 'inline' || display === 'contents') continue;
+      if (overflowX === 'auto' || overflowX === 'scroll') break;
+      const { left, right, top, bottom } = box.getBoundingClientRect();
+      const outside = (word: DOMRect) =>
+        word.left < left - 2 ||
+        word.right > right + 2 ||
+        (overflowY === 'hidden' && Math.abs(word.top + word.bottom - top - bottom) > bottom - top);
+      if (words.some((word) => word.width > 0 && outside(word))) found.push(node.textContent);
+      if (overflowY === 'auto' || overflowY === 'scroll' || box === root) break;
+    }
+  }
+  return [...new Set(found)];
+}
+
+export const expectNothingCutOff = (page: Page) =>
+  expect.poll(() => page.evaluate(cutOffTexts), { timeout: 5000 }).toEqual([]);
