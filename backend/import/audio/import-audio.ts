@@ -45,9 +45,9 @@ async function importNarrations(run: ImportRun, plan: AudioPlan): Promise<void> 
     const pack = run.site.pack(packId);
     const id = narrationId(pack?.language ?? packId);
     await importSource(run, { kind: 'audio', id, terms: pack?.credit?.terms ?? 'own' }, async () => {
-      if (!pack) throw new Error(`--narrate names ${packId}, which is not a published pack.`);
-      if (narrated.has(id)) throw new Error(`--narrate names a second ${pack.language} pack, ${packId}.`);
+      if (narrated.has(id)) throw new Error(`--narrate names a second pack of one language, ${packId}.`);
       narrated.add(id);
+      if (!pack) throw new Error(`--narrate names ${packId}, which is not a published pack.`);
       // What was asked for by name must not pass as merely absent.
       const status = await narrate(run, pack, narrator, scope).catch((error: unknown) => {
         throw error instanceof AbsentError ? new Error(error.message) : error;

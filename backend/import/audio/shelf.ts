@@ -50,9 +50,10 @@ export async function stockShelf(
   const listed = entry();
   const versionFile = join(folder, 'version.txt');
   let version = Math.max(listed?.version ?? 1, Number((await readIfPresent(versionFile)) ?? 0));
+  const versionInUse = listed?.version ?? version;
   // Written before a published file changes, so that the new version outlives a run that never writes its catalog.
   async function raiseVersion(): Promise<void> {
-    if (version === listed?.version) await writeWhole(versionFile, String(++version));
+    if (version === versionInUse) await writeWhole(versionFile, String(++version));
   }
 
   try {

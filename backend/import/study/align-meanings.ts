@@ -9,14 +9,12 @@ export type SourceMeaning = string | null;
 /** The first of two words that the source counts as one: baʿda mā, and il yāsīn. */
 const COUNTED_AS_ONE: Readonly<Record<string, number>> = { '2:181': 3, '8:6': 4, '13:37': 8, '37:130': 3 };
 const SHIFTS = [-2, -1, 1, 2];
-/** One meaning that suits a neighbour better is a translator's word order. Two in a row are a shift. */
-const SHIFTED_RUN = 2;
 const MUCH_MORE_OFTEN = 10;
 
 /** One way of laying a verse's meanings on its words. */
 interface Reading {
   meanings: WordMeaning[];
-  /** For each meaning, its first Arabic word and its bare letters. */
+  /** Each word, with the bare letters of the meaning that starts there. */
   pairs: { arabic: string; gist: string }[];
 }
 
@@ -36,10 +34,9 @@ function read(key: VerseKey, source: readonly SourceMeaning[], countedAsOne?: nu
     else meanings.push({ text: [...new Set(texts)].join(' ').trim(), firstWord: word, lastWord: word });
   }
   if (next !== source.length) return undefined;
-  return {
-    meanings,
-    pairs: meanings.map(({ text, firstWord }) => ({ arabic: words[firstWord - 1], gist: gistOf(text) })),
-  };
+  const pairs = words.map((arabic) => ({ arabic, gist: '' }));
+  for (const { text, firstWord } of meanings) pairs[firstWord - 1].gist = gistOf(text);
+  return { meanings, pairs };
 }
 
 function readingsOf(key: VerseKey, source: readonly SourceMeaning[]): Reading[] {
@@ -48,29 +45,44 @@ function readingsOf(key: VerseKey, source: readonly SourceMeaning[]): Reading[] 
   return [read(key, source, COUNTED_AS_ONE[key]), parted].filter((reading) => reading !== undefined);
 }
 
-function countPairs(readings: readonly Reading[]): Usage {
-  const counts = new Map<string, Map<string, number>>();
-  for (const { arabic, gist } of readings.flatMap(({ pairs }) => pairs)) {
-    const gists = counts.get(arabic) ?? new Map<string, number>();
-    if (gist) counts.set(arabic, gists.set(gist, (gists.get(gist) ?? 0) + 1));
+/** The verses in which each Arabic word has each meaning. */
+function indexPairs(verses: readonly { key: VerseKey; readings: Reading[] }[]): Map<string, Map<string, VerseKey[]>> {
+  const index = new Map<string, Map<string, VerseKey[]>>();
+  for (const { key, readings } of verses) {
+    for (const { arabic, gist } of readings[0].pairs.filter((pair) => pair.gist)) {
+      const byGist = index.get(arabic) ?? new Map<string, VerseKey[]>();
+      const keys = byGist.get(gist);
+      if (!keys) index.set(arabic, byGist.set(gist, [key]));
+      else if (keys[keys.length - 1] !== key) keys.push(key);
+    }
   }
-  return (arabic, gist) => counts.get(arabic)?.get(gist) ?? 0;
+  return index;
 }
 
 const support = ({ pairs }: Reading, usage: Usage): number =>
   pairs.filter(({ arabic, gist }) => usage(arabic, gist)).length;
 
-function isShifted({ pairs }: Reading, usage: Usage): boolean {
+function isMisplaced({ pairs }: Reading, usage: Usage): boolean {
   const uses = pairs.map(({ arabic, gist }) => usage(arabic, gist));
-  return SHIFTS.some((shift) => {
-    let run = 0;
-    return pairs.some(({ gist }, index) => {
-      const neighbour = pairs[index + shift];
-      if (neighbour && neighbour.gist !== gist && usage(neighbour.arabic, gist) > uses[index] * MUCH_MORE_OFTEN) run++;
-      else if (uses[index] > 0) run = 0;
-      return run === SHIFTED_RUN;
-    });
-  });
+  const belongsTo = (index: number, other: number): boolean =>
+    other in pairs &&
+    pairs[other].gist !== pairs[index].gist &&
+    usage(pairs[other].arabic, pairs[index].gist) > uses[index] * MUCH_MORE_OFTEN;
+
+  // One meaning that suits a neighbour better is a translator's word order. A shift is shown by a second one,
+  // or by the gap that it leaves at its end, before any meaning that is known to be in place.
+  function startsShift(start: number, shift: number): boolean {
+    if (!belongsTo(start, start + shift)) return false;
+    for (let index = start + 1; index < pairs.length; index++) {
+      if (!pairs[index].gist) return shift > 0 && index > start + shift;
+      if (belongsTo(index, index + shift)) return true;
+      if (uses[index] > 0) break;
+    }
+    return false;
+  }
+
+  const swapped = (index: number): boolean => belongsTo(index, index + 1) && belongsTo(index + 1, index);
+  return pairs.some((_, index) => swapped(index) || SHIFTS.some((shift) => startsShift(index, shift)));
 }
 
 /**
@@ -81,14 +93,16 @@ export function alignMeanings(source: ReadonlyMap<VerseKey, readonly SourceMeani
   const verses = [...source]
     .map(([key, meanings]) => ({ key, readings: readingsOf(key, meanings) }))
     .filter(({ readings }) => readings.length > 0);
-  const everywhere = countPairs(verses.map(({ readings }) => readings[0]));
+  const index = indexPairs(verses);
 
   const aligned = new Map<VerseKey, WordMeaning[]>();
   for (const { key, readings } of verses) {
-    const here = countPairs([readings[0]]);
-    const usage: Usage = (arabic, gist) => everywhere(arabic, gist) - here(arabic, gist);
+    const usage: Usage = (arabic, gist) => {
+      const keys = index.get(arabic)?.get(gist);
+      return keys ? keys.length - Number(keys.includes(key)) : 0;
+    };
     const best = readings.reduce((a, b) => (support(b, usage) > support(a, usage) ? b : a));
-    if (!isShifted(best, usage)) aligned.set(key, best.meanings);
+    if (!isMisplaced(best, usage)) aligned.set(key, best.meanings);
   }
   return aligned;
 }

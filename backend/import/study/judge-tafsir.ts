@@ -1,6 +1,10 @@
 import { range, sum } from '../../../src/quran/numbers';
 import { verseAt, verseOf } from '../../../src/quran/verse-key';
 import { arabicVerses } from '../arabic';
+import { modelLengths } from '../judge/length-fit';
+import { lettersOf } from '../judge/letters';
+import { findShifts } from '../judge/shifts';
+import { modelWords } from '../judge/word-fit';
 import { reportLeftOut } from './checks';
 import type { TafsirFacts } from './tafsir-sources';
 
@@ -11,74 +15,49 @@ export interface Passage {
   last: number;
 }
 
-/** How badly the entry at one verse index would suit the verse at another, from 0 to about 1. */
-type Misfit = (entry: number, verse: number) => number;
-
-const SHIFTS = [-2, -1, 1, 2];
-/** Each entry must suit the shift by this much to count for it, and a run must gather `SHIFT_PROOF` in all. */
-const SHIFT_DOUBT = 0.08;
-const SHIFT_PROOF = 2;
 /** Translators abridge an entry to as little as a third of its usual length. */
 const CUT_SHORT = 0.3;
+/** Added to lengths, since those of very short entries say little. */
+const PADDING = 20;
 
-/** Without marks and weak letters, in which the mushaf's spelling differs from a commentator's. */
-const arabicWords = (text: string): Set<string> =>
-  new Set(text.replace(/[^\u0628\u062a-\u063a\u0641-\u0647\s]/g, '').match(/\S+/g));
-
-const shareFound = (words: Set<string>, among: Set<string>): number =>
-  [...words].filter((word) => among.has(word)).length / words.size;
-
-let verseWords: Set<string>[] | undefined;
-const wordsOfVerse = (index: number): Set<string> => (verseWords ??= arabicVerses().map(arabicWords))[index];
-
-/** An Arabic commentary repeats its verse's words. */
-function misfitByWords(texts: readonly string[]): Misfit {
-  const entryWords = texts.map(arabicWords);
-  return (entry, verse) => 1 - shareFound(wordsOfVerse(verse), entryWords[entry]);
-}
-
-/** A translated entry's length, against what its original leads one to expect. */
-function lengthRatios(texts: readonly string[], original: readonly string[]): (entry: number, verse: number) => number {
-  const scale = sum(original.map(({ length }) => length)) / sum(texts.map(({ length }) => length));
-  return (entry, verse) => (texts[entry].length * scale + 20) / (original[verse].length + 20);
-}
-
-function findShifted(texts: readonly string[], misfit: Misfit): number[] {
-  const shifted = new Set<number>();
-  for (const shift of SHIFTS) {
-    let [proof, best, start] = [0, 0, 0];
-    texts.forEach((text, index) => {
-      if (text && index + shift in texts) proof += misfit(index, index) - misfit(index, index + shift) - SHIFT_DOUBT;
-      if (proof <= 0) [proof, best, start] = [0, 0, index + 1];
-      if (proof <= Math.max(best, SHIFT_PROOF)) return;
-      for (; start <= index; start++) shifted.add(start);
-      // Capped, so that sound verses after a long run soon outweigh it.
-      best = proof = Math.min(proof, 2 * SHIFT_PROOF);
-    });
-  }
-  return [...shifted].sort((a, b) => a - b);
-}
+const lengthsOf = (texts: readonly string[]): number[] => texts.map(({ length }) => length);
+const versesOf = ({ first, last }: Passage): number[] => range(first, last);
+const opensSurah = (index: number): boolean => verseOf(verseAt(index)) === 1;
 
 function passagesOf(texts: readonly string[]): Passage[] {
   const passages: Passage[] = [];
   texts.forEach((text, index) => {
-    if (text === texts[index - 1] && verseOf(verseAt(index)) > 1) passages[passages.length - 1].last = index;
+    if (text === texts[index - 1] && !opensSurah(index)) passages[passages.length - 1].last = index;
     else passages.push({ text, first: index, last: index });
   });
   return passages.filter(({ text }) => text);
 }
 
-const versesOf = ({ first, last }: Passage): number[] => range(first, last);
+function areAlike(a: number, b: number): boolean {
+  const [words, others] = [a, b].map((index) => arabicVerses()[index].split(' '));
+  return words.filter((word) => others.includes(word)).length >= words.length / 3;
+}
 
 /** Entries that also stand at an unlike verse elsewhere. The letters that open surahs rightly share one. */
-function findRepeated(passages: readonly Passage[]): Passage[] {
+function findRepeated(passages: readonly Passage[], original: readonly string[] | undefined): Passage[] {
   const seen = new Map<string, Passage>();
   return passages.flatMap((passage) => {
     const earlier = seen.get(passage.text);
     seen.set(passage.text, passage);
-    if (!earlier || [earlier, passage].every(({ first }) => verseOf(verseAt(first)) === 1)) return [];
-    return shareFound(wordsOfVerse(passage.first), wordsOfVerse(earlier.first)) < 0.4 ? [earlier, passage] : [];
+    if (!earlier) return [];
+    const [a, b] = [earlier.first, passage.first];
+    const sound = (opensSurah(a) && opensSurah(b)) || areAlike(a, b) || (original && original[a] === original[b]);
+    return sound ? [] : [earlier, passage];
   });
+}
+
+function findCutShort(texts: readonly string[], original: readonly string[]): number[] {
+  const scale = sum(lengthsOf(original)) / sum(lengthsOf(texts));
+  // Where the original shares an entry, a translation may give each verse its part of it.
+  return passagesOf(original)
+    .filter(({ first, last }) => first === last && texts[first])
+    .filter(({ first, text }) => texts[first].length * scale + PADDING < CUT_SHORT * (text.length + PADDING))
+    .map(({ first }) => first);
 }
 
 /**
@@ -92,23 +71,16 @@ export function judgeTafsir(
 ): { passages: Passage[]; notes: string[] } {
   const texts = source.map((text, index) => (wrong.includes(verseAt(index)) ? '' : text));
   const passages = passagesOf(texts);
-  const ratio = original && lengthRatios(texts, original);
-  const misfit: Misfit = ratio
-    ? (entry, verse) => Math.min(0.6, Math.abs(Math.log(ratio(entry, verse))))
-    : misfitByWords(texts);
-
-  const sharesWithNext = (index: number): boolean => original !== undefined && original[index] === original[index + 1];
+  const fit = original ? modelLengths(lengthsOf(texts), lengthsOf(original)).fit : modelWords(texts.map(lettersOf));
   const isGroup = ({ first, last }: Passage): boolean =>
-    groups === 'all' || range(first, last - 1).every(sharesWithNext) || groups.includes(verseAt(first));
-  // Where the original shares an entry, a translation may give each verse its part of it.
-  const isCutShort = ({ first }: Passage): boolean =>
-    ratio !== undefined && ratio(first, first) < CUT_SHORT && !sharesWithNext(first - 1) && !sharesWithNext(first);
+    groups === 'all' || groups.includes(verseAt(first)) || (!!original && original[first] === original[last]);
+  const copied = passages.filter((passage) => passage.last > passage.first && !isGroup(passage));
 
   const suspects = Object.entries({
     Missing: source.flatMap((text, index) => (text ? [] : [index])),
-    Shifted: findShifted(texts, misfit),
-    'Cut short': passages.filter(isCutShort).flatMap(versesOf),
-    'Same as another verse': [...passages.filter((one) => !isGroup(one)), ...findRepeated(passages)].flatMap(versesOf),
+    Shifted: findShifts((row, verse) => (texts[row] ? fit(row, verse) : 0)).flatMap(({ rows }) => rows),
+    'Cut short': original ? findCutShort(texts, original) : [],
+    'Same as another verse': [...copied, ...findRepeated(passages, original)].flatMap(versesOf),
   });
   const notes = reportLeftOut({
     'Listed as wrong': wrong,

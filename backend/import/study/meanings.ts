@@ -13,6 +13,14 @@ import { parseSource, reportLeftOut } from './checks';
 /** The source's other languages are misaligned (fa, hi, tr, zh) or largely in English (ml, sd, ta). */
 export const MEANING_LANGUAGES = ['bn', 'de', 'en', 'fr', 'id', 'ru', 'ur'];
 
+/** Misplaced meanings whose words are too rare for the aligner to judge. Model-labelled. */
+const WRONG: Readonly<Record<string, readonly string[]>> = {
+  bn: ['3:188'],
+  de: ['4:131'],
+  ru: ['34:5', '37:114', '37:120'],
+  ur: ['25:48', '38:70'],
+};
+
 const CREDIT = {
   author: 'QuranApp',
   publisher: 'AlfaazPlus',
@@ -63,6 +71,7 @@ function meaningsJob(upstream: Upstream, language: string): PackJob {
     read: async () => [await upstream.read(meaningsUrl(language))],
     build([file]) {
       const aligned = alignMeanings(readMeanings(file, language));
+      for (const key of WRONG[language] ?? []) aligned.delete(key as VerseKey);
       const meanings = Object.fromEntries([...aligned].map(([key, verse]) => [key, encodeMeanings(verse)]));
       const fields = languageFields(language);
       const pack = { id, language, direction: fields.direction, credit: CREDIT, meanings };
