@@ -113,3 +113,11 @@ export function languageFields(language: string): LanguageFields {
   const direction = RIGHT_TO_LEFT_SCRIPTS.includes(script) ? 'rtl' : 'ltr';
   return { language, direction, languageName, languageEnglishName };
 }
+
+const RIGHT_TO_LEFT = new RegExp(RIGHT_TO_LEFT_SCRIPTS.map((script) => `\\p{sc=${script}}`).join('|'), 'u');
+
+/** The direction of most of a text's letters. */
+export function directionOfText(text: string): Direction {
+  const letters = text.match(/\p{L}/gu) ?? [];
+  return letters.filter((letter) => RIGHT_TO_LEFT.test(letter)).length > letters.length / 2 ? 'rtl' : 'ltr';
+}

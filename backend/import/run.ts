@@ -12,14 +12,17 @@ export interface ImportRun {
   /** Never served, and safe to delete. */
   cacheDir: string;
   includeUnstated: boolean;
+  /** The ids and kinds to import. Without it, all are. */
+  only?: readonly string[];
 }
 
 /** Imports one source if its terms allow, and reports the outcome. Never throws, so one source cannot stop the rest. */
 export async function importSource(
-  { site, report, includeUnstated }: ImportRun,
+  { site, report, includeUnstated, only }: ImportRun,
   { kind, id, terms }: { kind: string; id: string; terms: Terms },
   work: () => Promise<Pick<Outcome, 'status' | 'notes'>>,
 ): Promise<void> {
+  if (only && !only.includes(id) && !only.includes(kind)) return;
   if (terms === 'unstated' && !includeUnstated) {
     const status = site.withdraw(id) ? 'withdrawn' : 'skipped';
     return report.add({ kind, id, status, notes: ['Its terms are unstated: it needs --include-unstated.'] });

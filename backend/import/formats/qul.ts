@@ -1,13 +1,14 @@
 import Bzip2 from '@foxglove/wasm-bz2';
 import { Refusal } from '../errors';
 
-const QUL_COPY =
-  'https://raw.githubusercontent.com/IsmailHosenIsmailJames/quran_backend/56beb97d23a3ca008ff824673723b6e6b4b8c6b0/public/quranic_universal_library';
+const COMMIT = '56beb97d23a3ca008ff824673723b6e6b4b8c6b0';
+const QUL_COPY = `https://raw.githubusercontent.com/IsmailHosenIsmailJames/quran_backend/${COMMIT}/public/quranic_universal_library`;
 const MAX_JSON_BYTES = 32 * 1024 * 1024;
 
 export const QUL_CREDIT = {
   publisher: 'Quranic Universal Library (Tarteel)',
   url: 'https://qul.tarteel.ai',
+  upstreamVersion: COMMIT.slice(0, 7),
   terms: 'unstated',
 } as const;
 

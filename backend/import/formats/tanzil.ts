@@ -1,17 +1,36 @@
 import { Refusal } from '../errors';
-import type { Row, SourceText } from './rows';
+import { readNumber, type Row, type SourceText } from './rows';
 
 export const tanzilUrl = (id: string): string => `https://tanzil.net/trans/${id}?type=txt-2`;
 
-/** `surah|verse|text` on each line, then a notice whose lines start with `#`. */
+const linesOf = (text: string): string[] => text.split(/\r*\n|\r/);
+
+function readLine(line: string): Row | undefined {
+  const [first, second, ...rest] = line.split('|');
+  const [surah, verse] = [readNumber(first), readNumber(second)];
+  return surah === undefined || verse === undefined ? undefined : { key: `${surah}:${verse}`, text: rest.join('|') };
+}
+
+/** Tanzil's text has no header: its first line with a bar is a verse. */
+export function looksLikeTanzil(text: string): boolean {
+  const first = linesOf(text.slice(0, 8192)).find((line) => line.includes('|') && !line.startsWith('#'));
+  return readLine(first ?? '') !== undefined;
+}
+
+/** `surah|verse|text` on each line, and a notice whose lines start with `#`. */
 export function parseTanzil(text: string): SourceText {
   const rows: Row[] = [];
   const noticeLines: string[] = [];
-  text.split(/\r\n?|\n/).forEach((line, index) => {
-    const match = /^\s*(\d+)\s*\|\s*(\d+)\s*\|(.*)$/s.exec(line);
-    if (match) rows.push({ line: index + 1, key: `${Number(match[1])}:${Number(match[2])}`, text: match[3] });
-    else if (line.startsWith('#')) noticeLines.push(line);
-    else if (line.trim()) throw new Refusal(`Line ${index + 1} is not "surah|verse|text"`);
+  linesOf(text).forEach((line, index) => {
+    const row = readLine(line);
+    if (row) rows.push({ line: index + 1, ...row });
+    else if (line.trimStart().startsWith('#')) noticeLines.push(line.trim());
+    // Above the verses it is a title. Among them it may be the rest of a verse, which must not be lost.
+    else if (rows.length > 0 && /[^\s\x1a]/.test(line)) {
+      throw new Refusal(
+        `Line ${index + 1} is not "surah|verse|text". Put each verse on one line, and # before a remark.`,
+      );
+    }
   });
   const notice = noticeLines.join('\n') || undefined;
   return { rows, notice, upstreamVersion: notice && /Last Update: *(.+)/.exec(notice)?.[1] };

@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import * as v from 'valibot';
 import { AudioSourceSchema, type AudioSource } from '../../../src/catalog/audio-source';
 import { CATALOG_PATH, parseCatalog, type Catalog } from '../../../src/catalog/catalog';
@@ -65,6 +66,8 @@ export async function openSite(dir: string): Promise<Site> {
     withdraw: (id) => packs.delete(id) || audioSources.delete(id),
     async writeCatalog() {
       const text = JSON.stringify(catalog());
+      const zipped = gzipSync(text, { level: 9 });
+      if (!(await readIfPresent(`${file}.gz`))?.equals(zipped)) await writeWhole(`${file}.gz`, zipped);
       if (text !== written) await writeWhole(file, text);
       written = text;
     },
