@@ -54,4 +54,5 @@ export const files: FilesPort = {
     if (exists) (isDirectory ? folderAt(path) : fileAt(path)).delete();
   },
   freeBytes: async () => Paths.availableDiskSpace,
+  exclusively: (_name, task) => task(),
 };

@@ -79,4 +79,5 @@ export const files: FilesPort = {
     const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;
   },
+  exclusively: async (name, task) => navigator.locks.request(name, task),
 };

@@ -49,6 +49,7 @@ export function fakeFiles() {
     async remove(path: string) {
       for (const each of [path, ...under(path)]) contents.delete(each);
     },
+    exclusively: <T>(_name: string, task: () => Promise<T>) => task(),
     freeBytes: async (): Promise<number> =>
       files.capacity === Infinity ? Infinity : Math.max(0, files.capacity - usedBytes()),
   };

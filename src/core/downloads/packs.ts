@@ -37,7 +37,7 @@ export function createPacks(options: Options): Packs {
   const { files, storage, catalog } = options;
   const { state, load, record, report } = createPackStore(storage);
   const jobs = new Map<string, { version: number; controller: AbortController; done: Promise<void> }>();
-  const inTurn = createKeyedTurns();
+  const inTurn = createKeyedTurns(files);
   let reconnects = 0;
   const stateOf = (ref: PackRef) => packState(state.getState(), ref);
   // Files that cannot be removed now go the next time that the pack is tidied.

@@ -40,7 +40,7 @@ const continuesAt = (response: NetworkResponse, offset: number, validator?: stri
   (!validator || strong(validatorOf(response)) === strong(validator));
 
 export function createTransfer({ files, ...backend }: Backend & { files: FilesPort }): Transfer {
-  const inTurn = createKeyedTurns();
+  const inTurn = createKeyedTurns(files);
   /** Which state of the backend's file each unfinished download holds the start of. */
   const validators = new Map<string, string | undefined>();
 
@@ -75,10 +75,7 @@ export function createTransfer({ files, ...backend }: Backend & { files: FilesPo
     job.onProgress?.(part.size());
     try {
       if (!expected || part.size() < expected.sizeBytes) await fetchRest(job, part);
-      // The sizes differ when another browser tab wrote to the same file.
-      const whole = (await files.size(part.path)) === part.size();
-      if (!whole || (expected && (await files.sha256(part.path)) !== expected.sha256))
-        throw new DownloadError('damaged');
+      if (expected && (await files.sha256(part.path)) !== expected.sha256) throw new DownloadError('damaged');
       await files.move(part.path, job.to);
       validators.delete(job.to);
     } catch (error) {

@@ -24,6 +24,8 @@ export interface FilesPort {
   /** Removes a file, or a folder with all that it holds, if it is there. */
   remove(path: string): Promise<void>;
   freeBytes(): Promise<number>;
+  /** Runs a task once no other browser tab is running one of the same name. */
+  exclusively<T>(name: string, task: () => Promise<T>): Promise<T>;
 }
 
 export const DOWNLOADS_FOLDER = 'downloads';
