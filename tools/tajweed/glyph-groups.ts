@@ -16,7 +16,7 @@ function groupAt(text: string, { rules }: RecitedWord, offset: number): number {
 
 /**
  * A ligature can have one colour only. It is never grey, which would hide a letter that is said, and stays plain when
- * most of its letters are. Of two colours, the longer sound's wins.
+ * most of its letters are. Of two colours, a madd's wins.
  */
 function ligatureGroup(groups: number[]): number {
   const sounded = groups.filter((group) => group > SILENT);

@@ -19,7 +19,7 @@ const EXAMPLES: Record<TajweedGroup, readonly [surah: number, verse: number, wor
   silent: [2, 6, 3],
   hum: [2, 6, 1],
   echo: [2, 4, 9],
-  hold2: [2, 3, 8],
+  hold2: [2, 4, 12],
   hold4: [2, 6, 4],
   hold6: [2, 1, 1],
 };

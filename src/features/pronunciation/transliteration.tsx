@@ -13,7 +13,12 @@ interface TransliterationProps {
   verseKey: VerseKey;
   /** The word being recited, from 1. */
   litWord?: number;
+  /** Later words keep their place but cannot be seen, for memorising. */
+  wordsShown?: number;
 }
+
+// Not 'transparent', whose value of 0 Android can take for no colour at all.
+const INVISIBLE = { color: '#FFFFFF00' };
 
 function Lit({ children }: { children: string }): ReactElement {
   const { colors } = useTheme();
@@ -37,7 +42,11 @@ function withLitWord(runs: readonly Run[], word = 0): ReactNode {
 }
 
 /** A verse as it is recited, in the reader's script. Nothing is shown or loaded while transliteration is off. */
-export const Transliteration = memo(function Transliteration({ verseKey, litWord }: TransliterationProps) {
+export const Transliteration = memo(function Transliteration({
+  verseKey,
+  litWord,
+  wordsShown = Infinity,
+}: TransliterationProps) {
   const { t } = useTranslation();
   const script = useScript();
   const size = useSettings((settings) => settings.transSize);
@@ -48,7 +57,12 @@ export const Transliteration = memo(function Transliteration({ verseKey, litWord
   if (!runs) return null;
   return (
     <SoundText testID="transliteration" script={script} size={size} color="inkSoft">
-      {withLitWord(runs, litWord)}
+      {withLitWord(runs.slice(0, wordsShown), litWord)}
+      {wordsShown < runs.length && (
+        <Text aria-hidden testID="transliteration-hidden" style={INVISIBLE}>
+          {textOfRuns(runs.slice(wordsShown))}
+        </Text>
+      )}
     </SoundText>
   );
 });

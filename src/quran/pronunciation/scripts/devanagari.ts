@@ -1,4 +1,4 @@
-import { abugida } from './abugida';
+import { abugida, NON_JOINER } from './abugida';
 
 /** As in Hindi Qurans, every vowelless consonant has its virama, so that one without it is read with its a. */
 export const devanagari = abugida({
@@ -16,4 +16,6 @@ export const devanagari = abugida({
   virama: '्',
   closed: { ŵ: 'ंव्', ỹ: 'ंय्' },
   joint: '-',
+  // D and h have no half forms, and their conjuncts are rare or misread.
+  habits: [[/([दह])्(?!\1)(?=[क-ह])/g, `$&${NON_JOINER}`]],
 });

@@ -1,4 +1,4 @@
-import { abugida } from './abugida';
+import { abugida, NON_JOINER } from './abugida';
 
 export const gujarati = abugida({
   name: 'ગુજરાતી',
@@ -15,4 +15,6 @@ export const gujarati = abugida({
   virama: '્',
   closed: { ŵ: 'ંવ્', ỹ: 'ંય્' },
   joint: ' ',
+  // D and h have no half forms, and their conjuncts are rare or misread.
+  habits: [[/([દહ])્(?!\1)(?=[ક-હ])/g, `$&${NON_JOINER}`]],
 });

@@ -1,4 +1,4 @@
-import { abugida } from './abugida';
+import { abugida, NON_JOINER } from './abugida';
 
 export const kannada = abugida({
   name: 'ಕನ್ನಡ',
@@ -16,4 +16,6 @@ export const kannada = abugida({
   // The joiner stacks the second r under the first, where a font would turn the first into an arkavattu.
   doubled: { r: 'ರ\u200d್' },
   joint: ' ',
+  // ಝ is too wide to be read under another letter.
+  habits: [[/್(?=ಝ)/g, `$&${NON_JOINER}`]],
 });
