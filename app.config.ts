@@ -4,7 +4,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APP_ID = 'org.qurantranslation.app';
-const PAPER = { light: '#FBF6E9', dark: '#101714' };
+const splashOn = (backgroundColor: string): object => ({ image: './assets/splash-icon.png', backgroundColor });
 
 /** Expo's template and libraries ask for these, and the app uses none. */
 const UNUSED_PERMISSIONS = [
@@ -20,9 +20,15 @@ const config: ExpoConfig = {
   slug: 'quran-translation',
   scheme: 'qurantranslation',
   version,
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
+      backgroundColor: '#0F4633',
+    },
     blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   ios: {
@@ -32,11 +38,11 @@ const config: ExpoConfig = {
     infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
     privacyManifests: { NSPrivacyTracking: false, NSPrivacyCollectedDataTypes: [] },
   },
-  web: { output: 'single' },
+  web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true }],
     ['expo-dev-client', { addGeneratedScheme: false }],
-    ['expo-splash-screen', { backgroundColor: PAPER.light, dark: { backgroundColor: PAPER.dark } }],
+    ['expo-splash-screen', { ...splashOn('#FBF6E9'), dark: splashOn('#101714'), imageWidth: 160 }],
     './plugins/with-direction-by-style.ts',
     './plugins/with-no-cloud-backup.ts',
     './plugins/with-room-for-records.ts',

@@ -11,6 +11,7 @@
     <meta name="theme-color" content="#FBF6E9" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#101714" media="(prefers-color-scheme: dark)" />
     <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/maskable-512.png" />
     <style>
       html,
       body,

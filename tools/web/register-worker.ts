@@ -1,30 +1,23 @@
-// Runs in the page. Installing the service worker downloads the whole app, so it waits until the page has stopped loading.
-const LEAST_QUIET_MS = 2000;
+// Runs in the page. Installing the service worker downloads the whole app, so it waits until the reader has a page.
+const CHECK_MS = 500;
+const SETTLED_MS = 2000;
+const SPINNER = '[role=progressbar]:not([aria-valuenow])';
 
-function registerWhenQuiet(): void {
-  // Requests show here only once they end. None is larger than the app's script, so none takes longer than the page did.
-  const quietMs = Math.max(LEAST_QUIET_MS, performance.now());
-  let timer = setTimeout(register, quietMs);
-  const requests = new PerformanceObserver(() => {
-    clearTimeout(timer);
-    timer = setTimeout(register, quietMs);
-  });
-  requests.observe({ type: 'resource' });
-  // Streaming a recitation may never leave the network quiet.
-  const deadline = setTimeout(register, quietMs * 5);
+const isLoading = (): boolean => !document.querySelector('#root > *') || document.querySelector(SPINNER) !== null;
 
-  function register(): void {
-    requests.disconnect();
-    clearTimeout(timer);
-    clearTimeout(deadline);
-    // A failed installation leaves the app working online, and is tried again.
-    const install = (): void => void navigator.serviceWorker.register('/sw.js').catch(console.warn);
-    addEventListener('online', install);
-    install();
+// A failed installation leaves the app working online.
+const register = (): void => void navigator.serviceWorker.register('/sw.js').catch(console.warn);
+
+function registerOnceSettled(settledMs: number): void {
+  if (settledMs < SETTLED_MS) {
+    setTimeout(() => registerOnceSettled(isLoading() ? 0 : settledMs + CHECK_MS), CHECK_MS);
+  } else {
+    register();
+    addEventListener('online', register);
   }
 }
 
 // Browsers offer service workers only over HTTPS and on localhost.
-if ('serviceWorker' in navigator) addEventListener('load', registerWhenQuiet);
+if ('serviceWorker' in navigator) registerOnceSettled(0);
 
 export {};
