@@ -74,7 +74,7 @@ test('deleting a pack frees its space', async ({ page }) => {
   await openApp(page, '/settings/downloads', { translationIds: ['en-saheeh'] });
   await expect(page.getByText(/Saheeh.*Downloaded/)).toBeVisible();
   expect(await usedBytes()).toBeGreaterThan(800_000);
-  await button(page, 'Delete · English').click();
+  await button(page, /Delete · English/).click();
   await button(page, 'Delete').click();
   await expect.poll(usedBytes).toBeLessThan(200_000);
 });

@@ -19,16 +19,14 @@ const raised = (label: string): string => label.replace(/\d/g, (digit) => '⁰¹
 /** Keeps a marker with its word, and apart from a marker before it. */
 const NARROW_NO_BREAK_SPACE = '\u202f';
 
+const MARKER_REACH = 19;
+
 export function FootnoteMarker({ label, onPress }: { label: string; onPress(): void }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
-    <NativeText
-      role="button"
-      aria-label={t('downloads.footnote', { label })}
-      onPress={onPress}
-      style={useStyles().marker}
-    >
-      {NARROW_NO_BREAK_SPACE + raised(label)}
+    <NativeText role="button" aria-label={t('downloads.footnote', { label })} onPress={onPress} style={styles.reach}>
+      <NativeText style={styles.label}>{NARROW_NO_BREAK_SPACE + raised(label)}</NativeText>
     </NativeText>
   );
 }
@@ -63,9 +61,9 @@ export function FootnoteSheet({ translation, footnotes, onClose }: FootnoteSheet
   );
 }
 
-const useStyles = makeStyles(({ colors }) => {
-  const label = { color: colors.accent, fontFamily: 'System' };
-  // Room for a thumb, taken without moving any text.
-  const reach = Platform.select({ web: { position: 'relative', padding: space.lg, margin: -space.lg } as const });
-  return { label, marker: { ...label, ...reach }, notes: { gap: space.md, paddingHorizontal: space.lg } };
-});
+const useStyles = makeStyles(({ colors }) => ({
+  // Room for a thumb, taken without moving any text. The digits lie above a neighbouring marker's reach.
+  reach: Platform.OS === 'web' ? { position: 'relative', padding: MARKER_REACH, margin: -MARKER_REACH } : {},
+  label: { position: 'relative', zIndex: 1, color: colors.accent, fontFamily: 'System' },
+  notes: { gap: space.md, paddingHorizontal: space.lg },
+}));

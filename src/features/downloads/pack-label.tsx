@@ -1,49 +1,53 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PackEntry } from '../../catalog/pack-entry';
 import { ScriptText, Text } from '../../ui/text';
 import { space, typeScale } from '../../ui/tokens';
 import { authorOf, titleOf } from './pack-names';
 
-/** A pack's language and author, then one fact such as its size. */
+/** A pack's language and author, then one fact such as its size. Each is a text of its own, so directions never mix. */
 export function PackLabel({ entry, fact }: { entry: PackEntry; fact: string }): ReactElement {
-  const { t } = useTranslation();
   const { name, englishName, language, direction } = titleOf(entry);
-  const author = authorOf(entry);
+  const inEnglish = (text: string) =>
+    text !== name && (
+      <ScriptText
+        language="en"
+        direction="ltr"
+        align="layout"
+        size={typeScale.caption}
+        leading={1.4}
+        color="inkSoft"
+        style={styles.text}
+      >
+        {text}
+      </ScriptText>
+    );
   return (
     <>
-      <View style={styles.names}>
+      <View style={styles.line}>
         <ScriptText
           language={language}
           direction={direction}
           align="layout"
           size={typeScale.heading}
-          style={styles.name}
+          style={styles.text}
         >
           {name}
         </ScriptText>
-        {englishName !== name && (
-          <ScriptText
-            language="en"
-            direction="ltr"
-            align="layout"
-            size={typeScale.caption}
-            color="inkSoft"
-            style={styles.name}
-          >
-            {englishName}
-          </ScriptText>
-        )}
+        {inEnglish(englishName)}
       </View>
-      <Text variant="caption" color="inkSoft">
-        {author === name ? fact : t('downloads.authorAndFact', { author, fact })}
-      </Text>
+      <View style={[styles.line, styles.apart]}>
+        {inEnglish(authorOf(entry))}
+        <Text variant="caption" color="inkSoft" style={styles.text}>
+          {fact}
+        </Text>
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  names: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
-  name: { flexShrink: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  apart: { justifyContent: 'space-between' },
+  text: { flexShrink: 1 },
 });

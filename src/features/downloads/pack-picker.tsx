@@ -8,7 +8,7 @@ import { heldPacks, packsOfKind, wireBytes } from '../../core/downloads/pack-sta
 import { EmptyState } from '../../ui/empty-state';
 import { Spinner } from '../../ui/progress';
 import { ChoiceRow, Row } from '../../ui/row';
-import { Section } from '../../ui/section';
+import { Divider, Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { space } from '../../ui/tokens';
@@ -41,6 +41,7 @@ export function PackChoice({ entry, chosenIds, role, onPress }: Choosing & { ent
         onPress={() => onPress(entry)}
       />
       <PackStatus entry={entry} />
+      <Divider />
     </View>
   );
 }

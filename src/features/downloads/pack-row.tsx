@@ -8,6 +8,7 @@ import type { PackEntry } from '../../catalog/pack-entry';
 import { wireBytes } from '../../core/downloads/pack-state';
 import { Button, IconButton } from '../../ui/button';
 import { Row } from '../../ui/row';
+import { Divider } from '../../ui/section';
 import { ConfirmSheet } from '../../ui/sheet';
 import { space } from '../../ui/tokens';
 import { joinFacts } from '../common/names';
@@ -17,7 +18,14 @@ import { PackLabel } from './pack-label';
 import { authorOf, titleOf } from './pack-names';
 import { PackStatus } from './pack-status';
 import { useFormatBytes } from './use-format-bytes';
-import { usePackState } from './use-pack';
+import { usePack, usePackState } from './use-pack';
+
+/** The catalog stays small by leaving the source's notice to the pack itself. */
+function PackCredit({ entry, onClose }: { entry: PackEntry; onClose(): void }): ReactElement {
+  const { pack } = usePack(entry.kind, entry.id);
+  const credit = { author: authorOf(entry), ...entry.credit, ...(pack && 'credit' in pack && pack.credit) };
+  return <CreditSheet title={titleOf(entry).name} credit={credit} onClose={onClose} />;
+}
 
 /** One pack with all that can be done to it. `entry` is its newest known version. */
 export function PackRow({ entry }: { entry: PackEntry }): ReactElement {
@@ -31,6 +39,7 @@ export function PackRow({ entry }: { entry: PackEntry }): ReactElement {
   const installed = state?.installed;
   const shown = installed ?? entry;
   const { name } = titleOf(shown);
+  const author = authorOf(shown) !== name && authorOf(shown);
   const size = formatBytes(wireBytes(entry));
   const isOutOfDate = state?.status === 'ready' && entry.version > shown.version;
   const fact = installed ? joinFacts(t, formatBytes(installed.sizeBytes), t('downloads.status.ready')) : size;
@@ -49,14 +58,14 @@ export function PackRow({ entry }: { entry: PackEntry }): ReactElement {
             <IconButton
               icon={Info}
               color="inkSoft"
-              label={joinFacts(t, t('about.credits'), name)}
+              label={joinFacts(t, t('about.credits'), name, author)}
               onPress={() => setSheet('credit')}
             />
             {state && (
               <IconButton
                 icon={Trash}
                 color="inkSoft"
-                label={joinFacts(t, t('common.delete'), name)}
+                label={joinFacts(t, t('common.delete'), name, author)}
                 onPress={() => setSheet('delete')}
               />
             )}
@@ -73,9 +82,8 @@ export function PackRow({ entry }: { entry: PackEntry }): ReactElement {
           style={styles.fetch}
         />
       )}
-      {sheet === 'credit' && (
-        <CreditSheet title={name} credit={{ author: authorOf(shown), ...shown.credit }} onClose={close} />
-      )}
+      <Divider />
+      {sheet === 'credit' && <PackCredit entry={shown} onClose={close} />}
       {sheet === 'delete' && (
         <ConfirmSheet
           title={t('downloads.deleteTitle', { name })}

@@ -8,6 +8,7 @@ import { Text } from '../../ui/text';
 import { makeStyles } from '../../ui/theme';
 import { column, space } from '../../ui/tokens';
 import { joinFacts } from '../common/names';
+import { useNavigate } from '../common/routes';
 import { useServices, useSettings } from '../common/services';
 import { DownloadStatus } from './download-status';
 import { titleOf } from './pack-names';
@@ -17,13 +18,16 @@ import { usePack, usePackState } from './use-pack';
 
 function Notice({ name, children }: { name?: string; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const { navigate } = useNavigate();
   const styles = useStyles();
   return (
     <View style={styles.notice}>
       <View style={column}>
-        <Text variant="label" style={styles.title}>
-          {joinFacts(t, t('downloads.translation'), name)}
-        </Text>
+        <Row
+          label={<Text variant="label">{joinFacts(t, t('downloads.translation'), name)}</Text>}
+          chevron
+          onPress={() => navigate('Translations')}
+        />
         {children}
       </View>
     </View>
@@ -74,5 +78,4 @@ export function TranslationNotice(): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   notice: { backgroundColor: colors.surface, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.line },
-  title: { paddingHorizontal: space.lg, paddingTop: space.md },
 }));
