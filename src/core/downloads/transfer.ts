@@ -43,10 +43,13 @@ export function createTransfer({ files, ...backend }: Backend & { files: FilesPo
   const inTurn = createKeyedTurns(files);
   /** Which state of the backend's file each unfinished download holds the start of. */
   const validators = new Map<string, string | undefined>();
+  /** Files that failed their hash. An HTTP cache would hand the same bytes back for a year. */
+  const spoiled = new Set<string>();
 
   async function fetchRest({ from, to, expected, signal, onProgress }: TransferJob, part: PartFile): Promise<void> {
     const limit = expected?.sizeBytes ?? MAX_FILE_BYTES;
     const headers = resumeHeaders(part.size(), validators.get(to));
+    if (spoiled.has(to)) headers['Cache-Control'] = 'no-cache';
     await request(backend, { path: from, headers, signal }, async (response) => {
       if (response.status !== 200 && !continuesAt(response, part.size(), validators.get(to))) {
         await part.discard();
@@ -75,7 +78,10 @@ export function createTransfer({ files, ...backend }: Backend & { files: FilesPo
     job.onProgress?.(part.size());
     try {
       if (!expected || part.size() < expected.sizeBytes) await fetchRest(job, part);
-      if (expected && (await files.sha256(part.path)) !== expected.sha256) throw new DownloadError('damaged');
+      if (expected && (await files.sha256(part.path)) !== expected.sha256) {
+        spoiled.add(job.to);
+        throw new DownloadError('damaged', 'Wrong hash');
+      }
       await files.move(part.path, job.to);
       validators.delete(job.to);
     } catch (error) {

@@ -52,6 +52,14 @@ test("a backend with only the specification's fields works, even if its size is 
   expect(stateOf(plain.entry)).toMatchObject({ status: 'ready', progress: 1 });
 });
 
+test('a file that failed its hash is asked for past every cache', async () => {
+  const { packs, network, clock } = await started();
+  network.served.set(`${first.path}.gz`, Buffer.alloc(first.gzipped.length));
+  void packs.download(entry);
+  await clock.advance(7000);
+  expect(network.requests.map(({ headers }) => headers['Cache-Control'])).toEqual([undefined, 'no-cache']);
+});
+
 test('a cancelled download stays stopped across a restart, and resumes where it was', async () => {
   const { packs, network, restart } = await started();
   const release = network.hold('', half);
