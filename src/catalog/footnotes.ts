@@ -37,13 +37,20 @@ export function splitAtMarkers(marked: string): { runs: string[]; labels: string
 /** A verse's footnotes by label. They come as one text, at times with no line break between them. */
 export function splitFootnotes(footnotes: string, labelsInVerse: readonly string[]): Map<string, string> {
   const pieces = footnotes.split(MARKER);
+  const startsLine = (index: number): boolean => (index === 1 ? /(?:^|\n)\s*$/ : /\n\s*$/).test(pieces[index - 1]);
+  // A label can also be a mention inside another footnote. The one that starts a line is the real one.
+  const openings = new Map<string, number>();
+  for (const opens of [startsLine, (index: number) => labelsInVerse.includes(pieces[index])]) {
+    for (let index = 1; index < pieces.length; index += 2) {
+      if (!openings.has(pieces[index]) && opens(index)) openings.set(pieces[index], index);
+    }
+  }
+
   const notes = [{ label: UNLABELLED, text: pieces[0] }];
   for (let index = 1; index < pieces.length; index += 2) {
-    const label = pieces[index];
-    const last = notes[notes.length - 1];
-    const opens = labelsInVerse.includes(label) || /(?:^|\n)\s*$/.test(last.text);
-    if (opens && !notes.some((note) => note.label === label)) notes.push({ label, text: pieces[index + 1] });
-    else last.text += `[${label}]${pieces[index + 1]}`;
+    const [label, text] = [pieces[index], pieces[index + 1]];
+    if (openings.get(label) === index) notes.push({ label, text });
+    else notes[notes.length - 1].text += `[${label}]${text}`;
   }
   return new Map(
     notes

@@ -1,7 +1,7 @@
 import { parse, type Options } from 'csv-parse/sync';
 import { Refusal } from '../errors';
 import { columnsByContent, columnsByHeading, widthOf, type Columns } from './csv-columns';
-import { readNumber, type Row, type SourceText } from './rows';
+import { readNumber, withNotice, type Row, type SourceText } from './rows';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_ABOVE_THE_VERSES = 50;
@@ -42,6 +42,10 @@ export function parseCsv(text: string): SourceText {
   const { options, columns, firstRow } = findLayout(text);
   const records = readRecords(text, options);
   const lastRow = records.findLastIndex((cells) => readNumber(cells[columns.verse]) !== undefined);
+  const isNotice = (cells: string[]): boolean =>
+    /^(?:Translation Info|#)/.test(cells.find(Boolean) ?? '') &&
+    readNumber(cells[columns.verse]) === undefined &&
+    !columnsByHeading(cells);
   const rows: Row[] = [];
   let surah: number | undefined;
 
@@ -50,10 +54,11 @@ export function parseCsv(text: string): SourceText {
     const line = index + 1;
     const verse = readNumber(cells[columns.verse]);
     const hasText = /\p{L}/u.test(cells[columns.text] ?? '');
-    if (verse === undefined && (!hasText || columnsByHeading(cells))) continue;
+    if (verse === undefined && (!hasText || isNotice(cells) || columnsByHeading(cells))) continue;
+    // A spreadsheet's row of totals.
+    if (index === lastRow && !hasText) continue;
     // Merged cells give the surah on its first verse only.
     if (cells[columns.surah]?.trim()) surah = readNumber(cells[columns.surah]);
-    if (surah === undefined && !hasText && index >= lastRow) continue;
     if (surah === undefined || verse === undefined) {
       const found = `"${cells[columns.surah]}" and "${cells[columns.verse]}"`;
       throw new Refusal(`Row ${line} needs a number for its surah and for its verse, and has ${found}.`);
@@ -66,9 +71,6 @@ export function parseCsv(text: string): SourceText {
     rows.push({ line, key: `${surah}:${verse}`, text: cells[columns.text] ?? '', footnotes: cells[columns.footnotes] });
   }
 
-  const notice = records
-    .slice(0, firstRow)
-    .flat()
-    .find((cell) => cell.includes('Translation Info'));
-  return { rows, notice, upstreamVersion: notice && /\(v([\d.]+)-csv/.exec(notice)?.[1] };
+  const noticeLines = records.filter(isNotice).map((cells) => cells.filter(Boolean).join(`${options.delimiter}`));
+  return withNotice(rows, noticeLines);
 }

@@ -28,11 +28,19 @@ export function decodeText(file: Buffer): string {
   );
 }
 
-// Spreadsheets write 7 as 007, 7.0, '7 and ="7".
+// Spreadsheets write 7 as 007, 7.0, 7E+00, '7 and ="7".
 const NUMBER = new RegExp(`^(?:'|=")?(${DIGIT}+)(?:[.,]0+)?"?$`);
 
 /** A surah's or verse's number, in any script's digits. */
 export function readNumber(cell: string = ''): number | undefined {
+  if (/^\d(?:\.\d+)?E\+\d+$/i.test(cell)) return Number(cell);
   const match = NUMBER.exec(cell.replace(/\p{Cf}/gu, '').trim());
   return match ? valueOfDigits(match[1]) : undefined;
+}
+
+/** QuranEnc's notice states a version, and Tanzil's only a date. */
+export function withNotice(rows: Row[], noticeLines: readonly string[]): SourceText {
+  const notice = noticeLines.join('\n');
+  const version = /\(v([\d.]+)-csv/.exec(notice) ?? /Last Update: *(.+)/.exec(notice);
+  return { rows, notice: notice || undefined, upstreamVersion: version?.[1] };
 }

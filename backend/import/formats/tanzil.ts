@@ -1,9 +1,16 @@
 import { Refusal } from '../errors';
-import { readNumber, type Row, type SourceText } from './rows';
+import { readNumber, withNotice, type Row, type SourceText } from './rows';
 
 export const tanzilUrl = (id: string): string => `https://tanzil.net/trans/${id}?type=txt-2`;
 
-const linesOf = (text: string): string[] => text.split(/\r*\n|\r/);
+function linesOf(text: string): string[] {
+  let lines = text.split(/\r*\n|\r/);
+  // A bar that ends every line is an empty column. On some lines only, it is Hindi's full stop.
+  while (lines.some(Boolean) && lines.every((line) => !line || line.endsWith('|'))) {
+    lines = lines.map((line) => line.slice(0, -1));
+  }
+  return lines;
+}
 
 function readLine(line: string): Row | undefined {
   const [first, second, ...rest] = line.split('|');
@@ -11,9 +18,9 @@ function readLine(line: string): Row | undefined {
   return surah === undefined || verse === undefined ? undefined : { key: `${surah}:${verse}`, text: rest.join('|') };
 }
 
-/** Tanzil's text has no header: its first line with a bar is a verse. */
+/** Tanzil's text has no header: its first line with two filled cells is a verse. */
 export function looksLikeTanzil(text: string): boolean {
-  const first = linesOf(text.slice(0, 8192)).find((line) => line.includes('|') && !line.startsWith('#'));
+  const first = linesOf(text.slice(0, 8192)).find((line) => /[^|]\|[^|]/.test(line) && !line.startsWith('#'));
   return readLine(first ?? '') !== undefined;
 }
 
@@ -24,14 +31,13 @@ export function parseTanzil(text: string): SourceText {
   linesOf(text).forEach((line, index) => {
     const row = readLine(line);
     if (row) rows.push({ line: index + 1, ...row });
-    else if (line.trimStart().startsWith('#')) noticeLines.push(line.trim());
+    else if (line.trimStart().startsWith('#')) noticeLines.push(line.replace(/\|+$/, '').trim());
     // Above the verses it is a title. Among them it may be the rest of a verse, which must not be lost.
-    else if (rows.length > 0 && /[^\s\x1a]/.test(line)) {
+    else if (rows.length > 0 && /[\p{L}\p{N}]/u.test(line)) {
       throw new Refusal(
         `Line ${index + 1} is not "surah|verse|text". Put each verse on one line, and # before a remark.`,
       );
     }
   });
-  const notice = noticeLines.join('\n') || undefined;
-  return { rows, notice, upstreamVersion: notice && /Last Update: *(.+)/.exec(notice)?.[1] };
+  return withNotice(rows, noticeLines);
 }

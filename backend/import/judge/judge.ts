@@ -15,6 +15,8 @@ import { modelWords } from './word-fit';
 
 const EVERY_ROW = range(0, VERSE_COUNT - 1);
 
+/** Sound editions stay under 0.3, and verses in no order give about 0.9. */
+const WIDEST_SPREAD = 0.5;
 const MOST_GARBLED = 60;
 const MOST_SUSPECTS = 60;
 /** So many neighbours with the wrong number are a shift, not slips of the pen. */
@@ -34,6 +36,7 @@ export interface Verdict {
 }
 
 function placeRows(rows: readonly Row[]): (Row | undefined)[] {
+  if (rows.length === 0) throw new Refusal('The file holds no verses.');
   const placed = Array.from<Row | undefined>({ length: VERSE_COUNT });
   for (const row of rows) {
     const key = parseVerseKey(row.key);
@@ -92,6 +95,9 @@ export function judge(sourceRows: readonly Row[], marks: Marks = {}): Verdict {
     letters.map(({ length }) => length),
     arabicVerses().map(({ length }) => length),
   );
+  if (lengths.spread > WIDEST_SPREAD) {
+    throw new Refusal('The verses’ lengths do not follow the Arabic. Was the text sorted apart from its numbers?');
+  }
   const fit: Fit = (row, verse) => (settled.has(row) ? 0 : wordFit(row, verse) + lengths.fit(row, verse));
   refuseFor([
     ...findShifts(fit).map((shift) => [`Shifted, each holding ${shift.description}`, shift.rows] as const),

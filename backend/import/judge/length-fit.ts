@@ -13,6 +13,8 @@ function scaled(lengths: readonly number[]): number[] {
 
 export interface LengthModel {
   fit: Fit;
+  /** How far a row usually is from the expected length, as the logarithm of a ratio. */
+  spread: number;
   /** By how many of the edition's usual deviations a row is shorter than its verse leads one to expect. */
   shortfall(row: number): number;
 }
@@ -23,6 +25,7 @@ export function modelLengths(lengths: readonly number[], arabicLengths: readonly
   const spread = Math.max(LEAST_SPREAD, 1.48 * median(own.map((length, row) => Math.abs(length - arabic[row]))));
   const deviation = (row: number, verse: number): number => (own[row] - arabic[verse]) / spread;
   return {
+    spread,
     // Student's t, whose heavy tails forgive a translator's odd long gloss.
     fit: (row, verse) => -2.5 * Math.log(1 + deviation(row, verse) ** 2 / 4),
     shortfall: (row) => -deviation(row, row),

@@ -1,5 +1,5 @@
 import { range } from '../../../src/quran/numbers';
-import { parseVerseKey, surahOf, verseAt, verseIndex, verseOf } from '../../../src/quran/verse-key';
+import { parseVerseKey, verseAt, verseIndex, verseOf } from '../../../src/quran/verse-key';
 
 /** What somebody who looked at an edition has found. */
 export interface Marks {

@@ -1,10 +1,12 @@
 // An edition renders a recurring Arabic word in much the same way each time. So, in any language and with no
 // dictionary, we can learn a run of letters that gives each such word away, and ask which verse a text belongs to.
+import { sum } from '../../../src/quran/numbers';
 import { VERSE_COUNT } from '../../../src/quran/verse-key';
 import { arabicVerses } from '../arabic';
 import type { Fit } from './fit';
 
 const HASH_BITS = 18;
+const SPACE = 32;
 /** A word's run of letters is chosen from this many of its verses, which keeps a whole edition to a blink. */
 const VERSES_STUDIED = 24;
 
@@ -38,43 +40,49 @@ function findRecurringWords(): NonNullable<typeof recurring> {
     }));
 }
 
-/** The hashes of each text's runs of letters, and the number of texts that hold each. */
-function hashRuns(texts: readonly string[]): { runs: Int32Array[]; textsWith: Uint16Array } {
-  const runLength = /[\p{sc=Han}\p{sc=Hangul}]/u.test(texts.slice(0, 7).join()) ? 2 : 4;
-  const textsWith = new Uint16Array(1 << HASH_BITS);
-  const lastSeenIn = new Int16Array(1 << HASH_BITS).fill(-1);
-  const runs = texts.map((text, row) => {
-    const found = new Int32Array(text.length + 2);
-    let count = 0;
-    for (let start = -1; start + runLength <= text.length + 1; start++) {
-      let hash = 0;
-      for (let at = start; at < start + runLength; at++) {
-        hash = Math.imul(hash ^ (at < 0 || at === text.length ? 32 : text.charCodeAt(at)), 0x9e3779b1);
-      }
-      hash >>>= 32 - HASH_BITS;
-      if (lastSeenIn[hash] === row) continue;
-      lastSeenIn[hash] = row;
-      textsWith[hash]++;
-      found[count++] = hash;
+/** The runs of letters in each text, as small numbers, and how many texts hold each. */
+function findRuns(texts: readonly string[]): { runs: Int32Array[]; textsWith: Uint16Array } {
+  // Shifting keeps the last four letters in 32 bits, or two where a letter is a syllable.
+  const shift = /[\p{sc=Han}\p{sc=Hangul}]/u.test(texts.slice(0, 7).join()) ? 16 : 8;
+  const runByHash = new Int32Array(1 << HASH_BITS);
+  const textsWith = new Uint16Array(runByHash.length + 1);
+  const lastSeenIn = new Int16Array(runByHash.length + 1).fill(-1);
+  const found = new Int32Array(sum(texts.map(({ length }) => length + 1)));
+  const runs: Int32Array[] = [];
+  let runCount = 0;
+  let end = 0;
+  for (let row = 0; row < texts.length; row++) {
+    const text = texts[row];
+    const start = end;
+    let letters = SPACE;
+    for (let at = 0; at <= text.length; at++) {
+      letters = (letters << shift) ^ (at < text.length ? text.charCodeAt(at) : SPACE);
+      const run = (runByHash[Math.imul(letters, 0x9e3779b1) >>> (32 - HASH_BITS)] ||= ++runCount);
+      if (lastSeenIn[run] === row) continue;
+      lastSeenIn[run] = row;
+      textsWith[run]++;
+      found[end++] = run;
     }
-    return found.subarray(0, count);
-  });
-  return { runs, textsWith };
+    runs.push(found.subarray(start, end));
+  }
+  return { runs, textsWith: textsWith.subarray(0, runCount + 1) };
 }
 
 function learnClues(runs: Int32Array[], textsWith: Uint16Array): Clue[][] {
   const clues = runs.map((): Clue[] => []);
-  const counts = new Uint8Array(1 << HASH_BITS);
+  const counts = new Uint8Array(textsWith.length);
   for (const { verses, studied } of (recurring ??= findRecurringWords())) {
     let run = 0;
     let best = 0;
     for (const row of studied) {
-      const hashes = runs[row];
-      for (let at = 0; at < hashes.length; at++) {
-        const count = ++counts[hashes[at]];
+      const held = runs[row];
+      for (let at = 0; at < held.length; at++) {
+        const count = ++counts[held[at]];
         if (count < 3) continue;
-        const score = (count * count * count) / Math.max(textsWith[hashes[at]], verses.length / 2);
-        if (score > best) [run, best] = [hashes[at], score];
+        const score = (count * count * count) / Math.max(textsWith[held[at]], verses.length / 2);
+        if (score <= best) continue;
+        best = score;
+        run = held[at];
       }
     }
     const withWord = (counts[run] - 1) / (studied.length + 0.5);
@@ -89,9 +97,9 @@ function learnClues(runs: Int32Array[], textsWith: Uint16Array): Clue[][] {
 
 /** `texts` are an edition's letters by verse index. Asking about one row many times over is quickest. */
 export function modelWords(texts: readonly string[]): Fit {
-  const { runs, textsWith } = hashRuns(texts);
+  const { runs, textsWith } = findRuns(texts);
   const clues = learnClues(runs, textsWith);
-  const heldBy = new Int16Array(1 << HASH_BITS).fill(-1);
+  const heldBy = new Int16Array(textsWith.length).fill(-1);
   let markedRow = -1;
   return (row, verse) => {
     if (row !== markedRow) for (const run of runs[row]) heldBy[run] = row;

@@ -65,6 +65,8 @@ export async function openSite(dir: string): Promise<Site> {
     },
     withdraw: (id) => packs.delete(id) || audioSources.delete(id),
     async writeCatalog() {
+      // A first run that published nothing must not leave what looks like a site.
+      if (written === undefined && packs.size + audioSources.size === 0) return;
       const text = JSON.stringify(catalog());
       const zipped = gzipSync(text, { level: 9 });
       if (!(await readIfPresent(`${file}.gz`))?.equals(zipped)) await writeWhole(`${file}.gz`, zipped);

@@ -1,7 +1,7 @@
 import { AbsentError } from '../errors';
 import type { CachedFile } from './cached-file';
 
-export const MAX_SOURCE_BYTES = 64 * 1024 * 1024;
+const MAX_SOURCE_BYTES = 64 * 1024 * 1024;
 
 // QuranEnc refuses the user agents of HTTP libraries.
 const USER_AGENT = 'Mozilla/5.0 (compatible; quran-translation content importer)';
@@ -18,6 +18,8 @@ export class BusyError extends Error {
   }
 }
 
+const tooLarge = (url: string): Error => new FinalError(`${url} is larger than ${MAX_SOURCE_BYTES / 1024 / 1024} MB`);
+
 function failureOf({ status, headers }: Response, url: string): Error {
   const message = `${url} answered ${status}`;
   if (status === 404 || status === 410) return new AbsentError(message);
@@ -28,6 +30,8 @@ function failureOf({ status, headers }: Response, url: string): Error {
 
 /** If-Range takes a strong ETag or a date. */
 function validatorOf({ headers }: Response): string | undefined {
+  // fetch inflates what a server compresses unasked, and then our count of bytes is not the server's.
+  if (headers.has('content-encoding')) return undefined;
   const etag = headers.get('etag');
   return (etag?.startsWith('"') ? etag : headers.get('last-modified')) ?? undefined;
 }
@@ -61,6 +65,7 @@ export async function transfer(url: string, file: CachedFile, fetch: Fetch, stal
       throw new Error(`${url} could not be resumed`);
     }
     if (!response.ok) throw failureOf(response, url);
+    if (Number(response.headers.get('content-length')) > MAX_SOURCE_BYTES) throw tooLarge(url);
     if (!resumed) await file.restart(validator);
 
     const chunks: Uint8Array[] = resumed ? [held.data] : [];
@@ -70,7 +75,7 @@ export async function transfer(url: string, file: CachedFile, fetch: Fetch, stal
       size += chunk.length;
       if (size > MAX_SOURCE_BYTES) {
         await file.discard();
-        throw new FinalError(`${url} is larger than ${MAX_SOURCE_BYTES / 1024 / 1024} MB`);
+        throw tooLarge(url);
       }
       chunks.push(chunk);
       await file.append(chunk);
