@@ -31,9 +31,15 @@ export function parseEntry(key: string): Entry | undefined {
 
 export type Order = 'date' | 'quran';
 
+/** An imported range has one date for all its verses, which then stand in their own order. */
+function newestFirst(a: Entry, b: Entry): number {
+  if (a.createdAt === b.createdAt) return verseIndex(a.verseKey) - verseIndex(b.verseKey);
+  return a.createdAt > b.createdAt ? -1 : 1;
+}
+
 /** Newest first, or from Al-Fatihah on with each verse's oldest first. `entries` must come oldest first. */
 export function sortEntries(entries: readonly Entry[], order: Order): Entry[] {
-  if (order === 'date') return [...entries].reverse();
+  if (order === 'date') return [...entries].reverse().sort(newestFirst);
   const byVerse: Entry[][] = [];
   for (const entry of entries) (byVerse[verseIndex(entry.verseKey)] ??= []).push(entry);
   return byVerse.flat();

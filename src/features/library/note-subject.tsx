@@ -5,6 +5,7 @@ import type { Draft } from '../../core/records/drafts';
 import { targetOf } from '../../core/records/note-editor';
 import { Chips } from '../../ui/choices';
 import { Divider } from '../../ui/section';
+import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 import { useOpenTranslation, useShownTranslations } from '../downloads/use-shown-translations';
 import { VerseTranslation } from '../downloads/verse-translations';
@@ -47,12 +48,17 @@ export function NoteSubject({ draft, firstPackId, onChange }: NoteSubjectProps):
       </ScrollView>
       <Divider />
       {packIds.length > 0 && (
-        <Chips
-          label={t('library.note.about')}
-          options={options}
-          value={draft.packId}
-          onChange={(packId) => onChange(targetOf(packId))}
-        />
+        <>
+          <Text variant="label" color="inkSoft" aria-hidden style={styles.about}>
+            {t('library.note.about')}
+          </Text>
+          <Chips
+            label={t('library.note.about')}
+            options={options}
+            value={draft.packId}
+            onChange={(packId) => onChange(targetOf(packId))}
+          />
+        </>
       )}
     </>
   );
@@ -61,5 +67,6 @@ export function NoteSubject({ draft, firstPackId, onChange }: NoteSubjectProps):
 const styles = StyleSheet.create({
   // The verse takes only the room that the field and the keyboard leave, and scrolls within it.
   verse: { flexBasis: 0, minHeight: 64 },
-  content: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
+  about: { paddingHorizontal: space.lg, paddingTop: space.md, marginBottom: -space.xs },
+  content: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 });

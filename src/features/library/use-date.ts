@@ -1,12 +1,20 @@
+import { regionalForm } from '../../core/downloads/languages';
+import type { DevicePort } from '../../core/ports/device';
 import { useTheme } from '../../ui/theme';
 import { useNames } from '../common/names';
+import { useServices } from '../common/services';
 
 /** Making a formatter takes milliseconds on Android, too long to do for each row. */
 const formats = new Map<string, Intl.DateTimeFormat>();
 
-function formatFor(language: string): Intl.DateTimeFormat {
+function formatFor(language: string, device: DevicePort): Intl.DateTimeFormat {
   const format =
-    formats.get(language) ?? new Intl.DateTimeFormat(language, { year: 'numeric', month: 'short', day: 'numeric' });
+    formats.get(language) ??
+    new Intl.DateTimeFormat(regionalForm(language, device.languages()), {
+      year: 'numeric',
+      month: 'short',
+      day: 'numeric',
+    });
   formats.set(language, format);
   return format;
 }
@@ -14,7 +22,7 @@ function formatFor(language: string): Intl.DateTimeFormat {
 /** The day of an ISO time, in the interface's language and digits. */
 export function useDate(time: string): string {
   const names = useNames();
-  return formatFor(useTheme().language)
+  return formatFor(useTheme().language, useServices().device)
     .format(new Date(time))
     .replace(/\d+/g, (digits) => names.number(digits));
 }
