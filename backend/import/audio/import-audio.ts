@@ -2,7 +2,7 @@ import type { VerseKey } from '../../../src/quran/verse-key';
 import { AbsentError } from '../errors';
 import type { Outcome } from '../report';
 import { importSource, type ImportRun } from '../run';
-import { narrate, narrationId, narratorMark, type Narrator } from './narration';
+import { dropWithheld, narrate, narrationId, narratorMark, readNarrationRecord, type Narrator } from './narration';
 import { importOwnRecording } from './own-recordings';
 import type { AudioPlan } from './plan';
 import { importPublicRecording, versesOnOffer } from './public-recordings';
@@ -13,6 +13,15 @@ const SPANISHES = ['es', 'es-419'];
 
 const sameLanguage = (a: string, b: string): boolean =>
   new Intl.Locale(a).maximize().baseName === new Intl.Locale(b).maximize().baseName;
+
+/** For a narration that an earlier run's `--narrate` made. */
+async function keepNarration({ site }: ImportRun, id: string): Promise<Pick<Outcome, 'status' | 'notes'>> {
+  const record = await readNarrationRecord(site, id);
+  const pack = record && site.pack(record.packId);
+  if (pack) return { status: await dropWithheld(site, pack), notes: ['Pass --narrate again to bring it up to date.'] };
+  site.withdraw(id);
+  return { status: 'withdrawn', notes: ['It was not finished, or its translation is no longer published.'] };
+}
 
 async function narrateSpanish(
   run: ImportRun,
@@ -27,9 +36,8 @@ async function narrateSpanish(
     const status = run.site.withdraw(narrationId(language)) ? 'withdrawn' : 'skipped';
     return { status, notes: [`The recording ${recording.id} takes its place.`] };
   }
-  if (voices.some(({ credit }) => credit?.upstreamVersion !== narratorMark(narrator))) {
-    return { status: 'skipped', notes: ['It stays as another voice read it. Pass --narrate to bring it up to date.'] };
-  }
+  const record = voices.length > 0 && (await readNarrationRecord(run.site, narrationId(language)));
+  if (record && record.narrator !== narratorMark(narrator)) return keepNarration(run, narrationId(language));
   const editions = packs.filter((pack) => pack.kind === 'translation' && pack.language === language);
   const edition = editions.find(({ preferred }) => preferred) ?? editions[0];
   if (!edition) throw new AbsentError(`No ${language} translation is published.`);
@@ -60,6 +68,12 @@ async function importNarrations(run: ImportRun, plan: AudioPlan): Promise<void> 
     await importSource(run, { kind: 'audio', id: narrationId(language), terms: 'open' }, () =>
       narrateSpanish(run, language, { speech: plan.spanishSpeech, voice: language }, scope),
     );
+    narrated.add(narrationId(language));
+  }
+
+  for (const { id, synthetic } of run.site.catalog().audioSources) {
+    if (!synthetic || narrated.has(id)) continue;
+    await importSource(run, { kind: 'audio', id, terms: 'own' }, () => keepNarration(run, id));
   }
 }
 

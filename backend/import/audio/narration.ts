@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 import { packPath, type PackEntry } from '../../../src/catalog/pack-entry';
 import { parseTranslationPack, type TranslationPack } from '../../../src/catalog/translation-pack';
 import { cleanText } from '../../../src/catalog/translation-text';
@@ -11,8 +12,9 @@ import { readIfPresent, writeWhole } from '../disk';
 import { Refusal } from '../errors';
 import type { Outcome } from '../report';
 import type { ImportRun } from '../run';
+import type { Site } from '../site/site';
 import { bareMp3 } from './mp3';
-import { stockShelf, type Shelf } from './shelf';
+import { shelfFolder, stockShelf, type Shelf } from './shelf';
 import { translationVoice, type Voice } from './sources';
 import type { Speech } from './speech';
 
@@ -27,8 +29,24 @@ export interface Narrator {
 /** A language has one synthetic voice, so that a better one replaces it for those who chose it. */
 export const narrationId = (language: string): string => `${language.toLowerCase()}-synthetic`;
 
-/** Kept in the catalog as the narration's upstream version. A hash, since the command may name the team's folders. */
+/** A hash, since the command may name the team's folders and the record below is served. */
 export const narratorMark = ({ speech, voice }: Narrator): string => sha256(`${speech.command}\n${voice}`).slice(0, 8);
+
+/** What a published narration was read from, and by which narrator. */
+export interface NarrationRecord {
+  packId: string;
+  narrator: string;
+}
+
+const recordFile = (site: Site, id: string): string => join(shelfFolder(site, id), 'narration.json');
+
+export async function readNarrationRecord(site: Site, id: string): Promise<NarrationRecord | undefined> {
+  const data = await readIfPresent(recordFile(site, id));
+  return data && (JSON.parse(data.toString()) as NarrationRecord);
+}
+
+const readPack = async (site: Site, entry: PackEntry): Promise<TranslationPack> =>
+  parseTranslationPack(JSON.parse(await readFile(join(site.dir, packPath(entry)), 'utf8')));
 
 function spokenText(pack: TranslationPack, key: VerseKey): string | undefined {
   let text = cleanText(pack, key) ?? '';
@@ -42,10 +60,20 @@ function spokenText(pack: TranslationPack, key: VerseKey): string | undefined {
   return /\p{L}/u.test(text) ? text.trim() : undefined;
 }
 
-function syntheticVoice({ language, label, credit }: PackEntry, narrator: Narrator): Voice {
+function syntheticVoice({ language, label, credit }: PackEntry): Voice {
   const { author = label, publisher, url, terms = 'own' } = credit ?? {};
-  const voiceCredit = { author, publisher, url, terms, upstreamVersion: narratorMark(narrator) };
-  return { ...translationVoice(narrationId(language), language, label, voiceCredit), synthetic: true };
+  return {
+    ...translationVoice(narrationId(language), language, label, { author, publisher, url, terms }),
+    synthetic: true,
+  };
+}
+
+/** Without its narrator at hand, a narration can still lose the verses that its pack has come to withhold. */
+export async function dropWithheld(site: Site, entry: PackEntry): Promise<Outcome['status']> {
+  const { withheld = [] } = await readPack(site, entry);
+  return stockShelf(site, syntheticVoice(entry), async (shelf) => {
+    for (const key of withheld) await shelf.remove(key);
+  });
 }
 
 /** Reads `scope` aloud, and again any verse published earlier whose text or narrator has changed. */
@@ -57,8 +85,8 @@ export async function narrate(
 ): Promise<Outcome['status']> {
   if (new Intl.Locale(entry.language).language === 'ar') throw new Refusal('Arabic is never read by a speech program.');
   if (entry.kind !== 'translation') throw new Refusal(`${entry.id} is not a translation.`);
-  const pack = parseTranslationPack(JSON.parse(await readFile(join(run.site.dir, packPath(entry)), 'utf8')));
-  const voice = syntheticVoice(entry, narrator);
+  const pack = await readPack(run.site, entry);
+  const voice = syntheticVoice(entry);
   const cacheFile = (key: VerseKey, text: string): string =>
     join(run.cacheDir, 'speech', narratorMark(narrator), `${sha256(`${key} ${text}`)}.mp3`);
 
@@ -92,5 +120,9 @@ export async function narrate(
     // Every worker must have stopped before the files are listed.
     await Promise.allSettled(workers);
     await Promise.all(workers);
+    if (total === 0) return;
+    const record: NarrationRecord = { packId: entry.id, narrator: narratorMark(narrator) };
+    if (isDeepStrictEqual(record, await readNarrationRecord(run.site, voice.id))) return;
+    await writeWhole(recordFile(run.site, voice.id), JSON.stringify(record));
   });
 }

@@ -17,6 +17,8 @@ export interface Shelf {
   remove(key: VerseKey): Promise<void>;
 }
 
+export const shelfFolder = (site: Site, id: string): string => dirname(join(site.dir, audioPath(id, FIRST_VERSE)));
+
 function list(site: Site, voice: Voice, version: number, sizes: ReadonlyMap<VerseKey, number>): void {
   if (sizes.size === 0) return void site.withdraw(voice.id);
   const surahSizes: Record<string, number> = {};
@@ -41,7 +43,7 @@ export async function stockShelf(
 ): Promise<Outcome['status']> {
   if (site.pack(voice.id)) throw new Error(`The id ${voice.id} belongs to a pack`);
   const fileOf = (key: VerseKey): string => join(site.dir, audioPath(voice.id, key));
-  const folder = dirname(fileOf(FIRST_VERSE));
+  const folder = shelfFolder(site, voice.id);
   const names = new Set(await listIfPresent(folder));
   const held = names.size > 0 ? allVerses().filter((key) => names.has(audioFileName(key))) : [];
   const sizes = new Map(held.map((key) => [key, statSync(fileOf(key)).size]));

@@ -2,6 +2,7 @@ import type { WordTiming } from '../../../src/catalog/timings-pack';
 import { range } from '../../../src/quran/numbers';
 import type { VerseKey } from '../../../src/quran/verse-key';
 import { ourWords, WRITTEN_APART } from './our-words';
+import { hasSlipped } from './timing-slips';
 
 export type Segment = readonly [sourceWord: number, startMs: number, endMs: number];
 
@@ -14,7 +15,7 @@ const OTHER_PARTS: Readonly<Record<string, number>> = { '20:94:2': 3, '72:16:1':
 const MARK_MS = 100;
 
 /** Our word for each word of the verse in modern spelling. */
-export function modernSplit(key: VerseKey): number[] {
+function modernSplit(key: VerseKey): number[] {
   return (ourWords().get(key) ?? []).flatMap((text, index) => {
     const word = index + 1;
     const parts = OTHER_PARTS[`${key}:${word}`] ?? (WRITTEN_APART[key] === word || JOINED_PARTICLE.test(text) ? 2 : 1);
@@ -23,6 +24,11 @@ export function modernSplit(key: VerseKey): number[] {
 }
 
 const isMark = ([, startMs, endMs]: Segment): boolean => endMs - startMs <= MARK_MS;
+
+/** A few verses were timed another way, which gives true lengths but can fall a word behind. */
+const isGapless = (segments: readonly Segment[]): boolean =>
+  segments.filter(([, startMs], index) => index > 0 && startMs - segments[index - 1][2] <= 60).length >
+  0.7 * segments.length;
 
 /** The source numbers most verses' words in modern spelling and some as the mushaf does, without saying which. */
 function findSplit(key: VerseKey, segments: readonly Segment[]): number[] | undefined {
@@ -55,5 +61,6 @@ export function alignTimings(key: VerseKey, segments: readonly Segment[]): WordT
     else timings.push({ word, startMs, endMs });
     startMs = endMs;
   }
-  return timings.every((timing) => timing.startMs >= 0 && timing.endMs > timing.startMs) ? timings : undefined;
+  if (timings.some((timing) => timing.startMs < 0 || timing.endMs <= timing.startMs)) return undefined;
+  return isGapless(segments) && hasSlipped(ourWords().get(key) ?? [], timings) ? undefined : timings;
 }

@@ -1,3 +1,4 @@
+import { openSite } from '../../../../backend/import/site/site';
 import { toneMp3 } from '../../../../dev/stand-in/tone';
 import { createAudioSite } from './audio-site';
 
@@ -78,8 +79,21 @@ it('gives way to a recording in that Spanish alone', async () => {
 it('does not replace a chosen voice with the default one', async () => {
   await importWith({ narrate: ['es-b=better'] });
   const chosen = spoken.get('better: Text of es-b 108:1');
-  expect((await importWith()).outcomes['es-synthetic'].status).toBe('skipped');
+  expect((await importWith()).outcomes['es-synthetic'].status).toBe('unchanged');
   expect(site.file('es-synthetic', '108:1')).toEqual(chosen);
+});
+
+it('takes back withheld verses and withdrawn packs without being asked to narrate', async () => {
+  await site.publishPack('de-a', 'de');
+  await importWith({ narrate: ['de-a=de'] }, ['de-synthetic']);
+
+  await site.publishPack('de-a', 'de', { withheld: ['108:2'] });
+  expect((await importWith({}, ['de-synthetic'])).sources['de-synthetic'].missing).toContain('108:2');
+
+  const published = await openSite(site.dir);
+  published.withdraw('de-a');
+  await published.writeCatalog();
+  expect((await importWith({}, ['de-synthetic'])).sources).toEqual({});
 });
 
 it.each(['ar', 'ar-EG', 'arb'])('never narrates Arabic (%s)', async (language) => {

@@ -1,3 +1,4 @@
+import { truncateSync } from 'node:fs';
 import { toneMp3 } from '../../../../dev/stand-in/tone';
 import { createAudioSite } from './audio-site';
 import { withCoverArt } from './local-upstream';
@@ -69,6 +70,11 @@ it('refuses a folder with bad files, naming each', async () => {
   expect(outcomes.studio.notes[0]).toMatch(
     /001002.mp3 is not an MP3.*001008.mp3 names no verse.*1_3.mp3 names no verse/,
   );
+});
+
+it('refuses a file past the limit', async () => {
+  truncateSync(`${site.write('own', { '001001.mp3': tone })}/001001.mp3`, 65 * 2 ** 20);
+  expect((await importFolder({})).outcomes.studio.notes[0]).toContain('001001.mp3 is over 64 MB');
 });
 
 it.each([
