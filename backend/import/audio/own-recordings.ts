@@ -5,7 +5,7 @@ import { IdSchema, LanguageSchema } from '../../../src/catalog/fields';
 import { verseKey, type VerseKey } from '../../../src/quran/verse-key';
 import { listSome, messageOf, Refusal } from '../errors';
 import { importSource, type ImportRun } from '../run';
-import { MAX_SOURCE_BYTES } from '../';
+import { MAX_SOURCE_BYTES } from '../upstream/transfer';
 import { bareMp3 } from './mp3';
 import { stockShelf } from './shelf';
 import { translationVoice, type Voice } from './sources';

@@ -5,7 +5,7 @@ import { allVerses, surahOf, verseOf, type VerseKey } from '../../../src/quran/v
 import { Refusal } from '../errors';
 import type { PackJob } from '../import-packs';
 import { languageFields } from '../languages';
-import { MAX_SOURCE_BYTES } from '../';
+import { MAX_SOURCE_BYTES } from '../upstream/transfer';
 import type { Upstream } from '../upstream/upstream';
 import { alignMeanings, type SourceMeaning } from './align-meanings';
 import { parseSource, reportLeftOut } from './checks';
