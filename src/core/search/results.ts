@@ -40,7 +40,10 @@ export const wantsSound = ({ query, scope, isReference }: Pick<Results, 'query' 
   (scope === 'all' || scope === 'arabic') && !isReference && canBeHeard(clipQuery(query));
 
 /** All that the loaded indexes find at once, which is everything but the matches by sound. */
-export function findAtOnce(indexes: Indexes, { query, scope, findPlaces }: Request): Results {
+export function findAtOnce(
+  indexes: Pick<Indexes, 'arabic' | 'translations'>,
+  { query, scope, findPlaces }: Request,
+): Results {
   const text = clipQuery(query);
   const places = findPlaces(text);
   const terms = places.isReference ? [] : termsOf(text);

@@ -1,14 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { Results } from '../../core/search/results';
-import { sum } from '../../quran/numbers';
-import { Announcement } from '../../ui/announcement';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Divider, Section } from '../../ui/section';
-import { space } from '../../ui/tokens';
 import { joinFacts } from '../common/names';
 import { NotLoaded } from '../common/not-loaded';
 import { useSettings } from '../common/services';
@@ -57,35 +53,27 @@ export const ResultList = memo(function ResultList({ results, onRetry }: { resul
   }
 
   const { pending, failed, scope, isReference } = results;
-  const count = sum(groups.map((group) => group.count));
   const footer = (
     <>
       {(pending || failed) && <NotLoaded retry={pending ? undefined : onRetry} />}
-      {!pending && !failed && count === 0 && (
+      {!pending && !failed && groups.length === 0 && (
         <EmptyState title={t('search.nothing')} message={t(isReference ? 'search.noSuchPlace' : 'search.tryOther')} />
       )}
       {!pending && !isReference && (scope === 'all' || scope === 'translation') && <DownloadPrompt />}
     </>
   );
   return (
-    <>
-      <Announcement variant="caption" color="inkSoft" style={styles.count}>
-        {pending ? t('search.searching') : t('search.results', { count })}
-      </Announcement>
-      <FlashList
-        ref={list}
-        data={items}
-        renderItem={renderItem}
-        getItemType={({ kind }) => kind}
-        ItemSeparatorComponent={Between}
-        ListFooterComponent={footer}
-        onEndReached={() => groups.length === 1 && items[items.length - 1].kind === 'more' && showMore(groups[0])}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
-    </>
+    <FlashList
+      ref={list}
+      data={items}
+      renderItem={renderItem}
+      getItemType={({ kind }) => kind}
+      ItemSeparatorComponent={Between}
+      ListFooterComponent={footer}
+      onEndReached={() => groups.length === 1 && items[items.length - 1].kind === 'more' && showMore(groups[0])}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
   );
 });
-
-const styles = StyleSheet.create({ count: { paddingHorizontal: space.lg } });

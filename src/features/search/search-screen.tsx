@@ -3,17 +3,32 @@ import X from 'lucide-react-native/icons/x';
 import { useRef, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import type { Results } from '../../core/search/results';
+import { sum } from '../../quran/numbers';
+import { Announcement } from '../../ui/announcement';
 import { IconButton } from '../../ui/button';
 import { Chips } from '../../ui/choices';
 import { TextField } from '../../ui/text-field';
 import { space } from '../../ui/tokens';
 import { NotLoaded } from '../common/not-loaded';
 import { Screen } from '../common/screen';
+import { groupsOf } from './items';
 import { ResultList } from './result-list';
 import { Suggestions } from './suggestions';
 import { useSearch } from './use-search';
 
 const SCOPES = ['all', 'arabic', 'translation', 'surahs'] as const;
+
+function Count({ results }: { results: Results | null }): ReactElement {
+  const { t } = useTranslation();
+  const count = results && sum(groupsOf(results, []).map((group) => group.count));
+  const text = count === null ? '' : t('search.results', { count });
+  return (
+    <Announcement variant="caption" color="inkSoft" style={styles.count}>
+      {results?.pending ? t('search.searching') : text}
+    </Announcement>
+  );
+}
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +41,7 @@ export function SearchScreen(): ReactElement {
   }
 
   return (
-    <Screen title={t('tabs.search')}>
+    <Screen title={t('tabs.search')} actions={<Count results={results} />}>
       <View style={styles.field}>
         <TextField
           ref={field}
@@ -58,4 +73,7 @@ export function SearchScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ field: { paddingHorizontal: space.lg } });
+const styles = StyleSheet.create({
+  count: { flexShrink: 1, paddingHorizontal: space.md },
+  field: { paddingHorizontal: space.lg },
+});

@@ -1,6 +1,6 @@
 import { HIZBS, JUZS, PAGES } from '../../../quran/divisions';
 import { parseVerseKey, verseKey, verseOf, type VerseKey } from '../../../quran/verse-key';
-import { DISTANCE, knowName, nameDistance, readName } from './names';
+import { DISTANCE, knowName, readName, soundDistance, type KnownName } from './names';
 import { NAMED_VERSES } from './other-names';
 import { readReference, unitsByWord, type Reference, type Unit } from './reference';
 import { createSurahFinder, listed, type NearSurah, type SurahNames } from './surah-finder';
@@ -86,8 +86,12 @@ export function createPlaceFinder({ surahNames, unitWords }: Vocabulary): PlaceF
 
   function byName(query: string, name: string): Places {
     const whole = readName(query);
+    const distances = whole.sounds.map(soundDistance);
+    const isCalled = ({ spellings, sounds }: KnownName): boolean =>
+      spellings.includes(whole.spellings[0]) ||
+      distances.some((of) => sounds.some((form) => of(form) <= DISTANCE.close));
     const places = namedVerses
-      .filter(({ names }) => names.some((known) => nameDistance(whole, known) <= DISTANCE.close))
+      .filter(({ names }) => names.some(isCalled))
       .map(({ key }): Place => ({ unit: 'verse', number: verseOf(key), key }));
     const near = findSurahs(name && name !== query ? readName(name) : whole);
     return { places, surahs: near.map(({ surah, by }) => ({ ...placeOf('surah', surah)[0], by })), isReference: false };

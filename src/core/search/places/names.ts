@@ -1,7 +1,9 @@
 import { align, SCALE } from '../sound/align';
-import { ENDS_WORD, isVowel, SOUNDS } from '../sound/alphabet';
-import { COST, hear, type Heard } from '../sound/hear';
+import { ENDS_WORD, FAMILY_OF, isVowel, SOUNDS } from '../sound/alphabet';
+import { COST, hearWords, type Heard } from '../sound/hear';
+import { romanise } from '../sound/romanise';
 import { foldWords } from '../text/fold';
+import { ARABIC_LETTER } from '../text/letters';
 
 /** How far a query is from a name. A name spelt another way costs 1 more than the difference in sound. */
 export const DISTANCE = { same: 0, close: 6, wordOfMeaning: 7, start: 8, partOfMeaning: 12 } as const;
@@ -22,52 +24,70 @@ const isArticle = (heard: readonly Heard[]): boolean =>
 
 export const meaningWords = (text: string): string[] => foldWords(text).filter((word) => !FILLERS.has(word));
 
-export function readName(text: string): Name {
-  const [, first, rest] = /^([^\s-]+)[\s-]+(.+)$/.exec(text) ?? [];
-  const forms = rest && isArticle(hear(first)) ? [text, rest] : [text];
-  const spellings = forms.map((form) => foldWords(form).join('').replace(/ء/g, ''));
-  if (spellings[0].startsWith('ال')) spellings.push(spellings[0].slice(2));
-  return { spellings, sounds: forms.map(hear).filter((heard) => heard.length > 0), words: meaningWords(text) };
+function spellAndHear(text: string): Pick<Name, 'spellings' | 'sounds'> {
+  const words = foldWords(text);
+  const whole = words.join('').replaceAll('ء', '');
+  if (ARABIC_LETTER.test(whole))
+    return { spellings: whole.startsWith('ال') ? [whole, whole.slice(2)] : [whole], sounds: [] };
+  const latin = romanise(text);
+  const hasArticle = words.length > 1 && isArticle(hearWords(latin.slice(0, 1)));
+  return {
+    spellings: hasArticle ? [whole, words.slice(1).join('')] : [whole],
+    sounds: (hasArticle ? [latin, latin.slice(1)] : [latin]).map(hearWords).filter((heard) => heard.length > 0),
+  };
+}
+
+export const readName = (text: string): Name => ({ ...spellAndHear(text), words: meaningWords(text) });
+
+interface SoundForm {
+  sounds: number[];
+  /** A bit for each consonant that must be typed. */
+  consonants: number;
 }
 
 /** What a query is held against. */
 export interface KnownName {
   spellings: string[];
-  sounds: Uint8Array[];
+  sounds: SoundForm[];
+}
+
+const VOWEL_BITS = 7;
+
+function soundForm(sounds: number[]): SoundForm {
+  const consonants = sounds.slice(0, -1).reduce((bits, sound) => bits | (1 << FAMILY_OF[sound]), 0) & ~VOWEL_BITS;
+  sounds[sounds.length - 1] |= ENDS_WORD;
+  return { sounds, consonants };
 }
 
 export function knowName(text: string): KnownName {
-  const { spellings, sounds: heard } = readName(text);
+  const { spellings, sounds: heard } = spellAndHear(text);
   const sounds = heard.map((form) => form.map(({ spelling }) => spelling.sounds[0]));
   // People also write "al" where the article's l is not said, and where the name has no article.
   if (sounds.length > 0 && sounds[0][1] !== AL[1]) sounds.push(AL.concat(sounds[sounds.length - 1]));
-  for (const form of sounds) form[form.length - 1] |= ENDS_WORD;
-  return { spellings, sounds: sounds.map((form) => new Uint8Array(form)) };
+  return { spellings, sounds: sounds.map(soundForm) };
 }
 
 const FROM_THE_START = Array.from({ length: 64 }, (_, skipped) => skipped * COST.wrong * SCALE);
 
-function soundDistance(heard: readonly Heard[], sounds: Uint8Array): number {
-  const extra = heard.length - sounds.length;
-  if (extra > 4 || extra < -2 || heard.length < 3 || heard[0].spelling.costs[sounds[0]] > COST.vowel) return Infinity;
-  const limit = Math.min(14, heard.length * 2 - 3);
-  const cost = (align(heard, sounds, FROM_THE_START, limit)?.[sounds.length] ?? Infinity) / SCALE;
-  return cost <= limit ? 1 + cost : Infinity;
+export function soundDistance(heard: readonly Heard[]): (form: SoundForm) => number {
+  const size = heard.length;
+  const limit = Math.min(14, size * 2 - 3);
+  const { costs } = heard[0].spelling;
+  const typed = heard.flatMap(({ spelling }) => spelling.families).reduce((bits, family) => bits | (1 << family), 0);
+  return ({ sounds, consonants }) => {
+    // Most names are ruled out without aligning them: two consonants that were not typed cost more than any limit.
+    const untyped = consonants & ~typed;
+    const extra = size - sounds.length;
+    if (untyped & (untyped - 1) || extra > 4 || extra < -2 || size < 3 || costs[sounds[0]] > COST.vowel)
+      return Infinity;
+    const cost = (align(heard, sounds, FROM_THE_START, limit)?.[sounds.length] ?? Infinity) / SCALE;
+    return cost <= limit ? 1 + cost : Infinity;
+  };
 }
 
-export function nameDistance(query: Name, { spellings, sounds }: KnownName): number {
-  let least = Infinity;
-  for (let typed = 0; typed < query.spellings.length; typed++) {
-    const spelling = query.spellings[typed];
-    for (let at = 0; at < spellings.length; at++) {
-      if (spellings[at] === spelling) return DISTANCE.same;
-      if (spelling.length > 1 && spellings[at].startsWith(spelling)) least = DISTANCE.start;
-    }
-  }
-  for (let typed = 0; typed < query.sounds.length; typed++) {
-    for (let at = 0; at < sounds.length; at++) least = Math.min(least, soundDistance(query.sounds[typed], sounds[at]));
-  }
-  return least;
+export function spellingDistance(typed: string, { spellings }: KnownName): number {
+  if (spellings.includes(typed)) return DISTANCE.same;
+  return typed.length > 1 && spellings.some((spelling) => spelling.startsWith(typed)) ? DISTANCE.start : Infinity;
 }
 
 const undoubled = (word: string): string => word.replace(/(.)\1/g, '$1');

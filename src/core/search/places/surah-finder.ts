@@ -1,6 +1,6 @@
 import { ENGLISH_MEANINGS } from '../../../quran/generated/search-meanings';
 import { SURAHS } from '../../../quran/surahs';
-import { knowName, meaningDistance, meaningWords, nameDistance, type Name } from './names';
+import { knowName, meaningDistance, meaningWords, soundDistance, spellingDistance, type Name } from './names';
 import { OTHER_MEANINGS, OTHER_NAMES } from './other-names';
 
 /** A name and its meaning, by surah number. */
@@ -18,23 +18,38 @@ const SECOND_CHOICE = 0.5;
 
 export const listed = (names = ''): string[] => names.split(', ').filter(Boolean);
 
+/** Items under keys, so that a query is held against only those that start like it. */
+function shelve<Item, Key>(items: readonly Item[], keysOf: (item: Item) => Key[]): Map<Key, Item[]> {
+  const shelves = new Map<Key, Item[]>();
+  items.forEach((item) =>
+    keysOf(item).forEach((key) => {
+      const shelf = shelves.get(key);
+      if (!shelf) shelves.set(key, [item]);
+      else if (shelf[shelf.length - 1] !== item) shelf.push(item);
+    }),
+  );
+  return shelves;
+}
+
+const opening = (word: string): string => word.slice(0, 2);
+
 /** Gives the surahs that a name may mean, nearest first. */
 export function createSurahFinder(local: SurahNames): (query: Name) => NearSurah[] {
   const names = SURAHS.flatMap(({ id, nameArabic, nameTranslit }) => {
     const own = new Set([nameArabic, nameTranslit, local[id][0]]);
-    const all = [...Array.from(own), ...listed(OTHER_NAMES[id])];
+    const all = Array.from(own).concat(listed(OTHER_NAMES[id]));
     return all.map((name) => ({ surah: id, name: knowName(name), extra: own.has(name) ? 0 : SECOND_CHOICE }));
   });
   const meanings = SURAHS.flatMap(({ id }) => {
-    const own = [local[id][1], ENGLISH_MEANINGS[id - 1]];
-    const others = listed(OTHER_MEANINGS[id]);
-    const all = new Set([...own, ...others, ...(others.length > 1 ? [OTHER_MEANINGS[id]] : [])]);
-    return Array.from(all, (text) => ({
-      surah: id,
-      words: meaningWords(text),
-      extra: own.includes(text) ? 0 : SECOND_CHOICE,
-    }));
+    const own = Array.from(new Set([local[id][1], ENGLISH_MEANINGS[id - 1]]), meaningWords);
+    const others = listed(OTHER_MEANINGS[id]).map(meaningWords);
+    return own
+      .concat(others, [others.flat()])
+      .map((words) => ({ surah: id, words, extra: own.includes(words) ? 0 : SECOND_CHOICE }));
   });
+  const sounds = names.flatMap(({ surah, name, extra }) => name.sounds.map((form) => ({ surah, form, extra })));
+  const bySpelling = shelve(names, ({ name }) => name.spellings.map(opening));
+  const byMeaning = shelve(meanings, ({ words }) => words.map(opening));
 
   return (query) => {
     const nearest = new Map<number, NearSurah>();
@@ -42,8 +57,21 @@ export function createSurahFinder(local: SurahNames): (query: Name) => NearSurah
       if (distance < Infinity && distance < (nearest.get(surah)?.distance ?? Infinity))
         nearest.set(surah, { surah, distance, by });
     };
-    names.forEach(({ surah, name, extra }) => note(surah, nameDistance(query, name) + extra, 'name'));
-    meanings.forEach(({ surah, words, extra }) => note(surah, meaningDistance(query, words) + extra, 'meaning'));
+    for (const spelling of query.spellings) {
+      bySpelling
+        .get(opening(spelling))
+        ?.forEach(({ surah, name, extra }) => note(surah, spellingDistance(spelling, name) + extra, 'name'));
+    }
+    for (const heard of query.sounds) {
+      const distanceOf = soundDistance(heard);
+      for (let at = 0; at < sounds.length; at++) {
+        const distance = distanceOf(sounds[at].form);
+        if (distance < Infinity) note(sounds[at].surah, distance + sounds[at].extra, 'name');
+      }
+    }
+    byMeaning
+      .get(opening(query.words[0] ?? ''))
+      ?.forEach(({ surah, words, extra }) => note(surah, meaningDistance(query, words) + extra, 'meaning'));
     return Array.from(nearest.values())
       .sort((a, b) => a.distance - b.distance || a.surah - b.surah)
       .filter(({ distance }, _, [best]) => distance <= best.distance + MARGIN);

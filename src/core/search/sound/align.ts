@@ -9,7 +9,7 @@ export const SCALE = 256;
  */
 export function align(
   heard: readonly Heard[],
-  recited: Uint8Array,
+  recited: ArrayLike<number>,
   row: number[],
   limit: number,
 ): number[] | undefined {

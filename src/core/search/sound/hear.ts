@@ -62,10 +62,10 @@ function spellingOf(key: string, last: boolean): Spelling {
 function keysOf(word: string): string[] {
   const keys: string[] = [];
   for (let at = 0; at < word.length;) {
-    let key = word.slice(at, word.startsWith('ngh', at) ? at + 1 : at + 3);
-    while (key && !SPELLINGS[key]) key = key.slice(0, -1);
-    if (key) keys.push(key);
-    at += key.length || 1;
+    const pair = word.slice(at, at + 2);
+    const key = SPELLINGS[pair] && !word.startsWith('ngh', at) ? pair : word[at];
+    if (SPELLINGS[key]) keys.push(key);
+    at += key.length;
   }
   return keys;
 }
@@ -82,10 +82,9 @@ function dropOf(spelling: Spelling, atEdge: boolean, before?: Spelling, after?: 
   return merges || (key === 'h' && !after) ? COST.likely + 1 : COST.consonant;
 }
 
-/** The sounds of a text in Latin, Cyrillic or an Indic script. */
-export function hear(text: string): Heard[] {
+export function hearWords(romanised: readonly string[]): Heard[] {
   const typed: { spelling: Spelling; atEdge: boolean }[] = [];
-  for (const keys of romanise(text).map(keysOf)) {
+  for (const keys of romanised.map(keysOf)) {
     keys.forEach((key, at) => {
       const last = at === keys.length - 1;
       const doubled = SPELLINGS[typed[typed.length - 1]?.spelling.key] === SPELLINGS[key];
@@ -97,3 +96,6 @@ export function hear(text: string): Heard[] {
     drop: dropOf(spelling, atEdge, typed[at - 1]?.spelling, typed[at + 1]?.spelling),
   }));
 }
+
+/** The sounds of a text in Latin, Cyrillic or an Indic script. */
+export const hear = (text: string): Heard[] => hearWords(romanise(text));

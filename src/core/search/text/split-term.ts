@@ -10,6 +10,8 @@ function knownRuns(text: string, folded: string): string[] {
   for (let rest = folded; rest; rest = rest.slice(runs[runs.length - 1].length)) {
     let size = 0;
     while (size < rest.length && text.includes(rest.slice(0, size + 1))) size++;
+    // The last character more likely ends a word than is one.
+    if (size > 2 && size === rest.length - 1 && text.includes(rest.slice(-2))) size--;
     if (size === 0 || runs.length === MAX_TERMS) return [];
     runs.push(rest.slice(0, size));
   }

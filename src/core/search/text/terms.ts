@@ -7,6 +7,7 @@ import { itemOf, RARER, type WordIndex } from './word-index';
 export const FIT = { inside: 1, start: 2, stem: 3, attached: 4, rarer: 5, whole: 6, asTyped: 7 } as const;
 
 export const MAX_TERMS = 16;
+const FIRST_HEBREW = '\u0590';
 
 /** One word of a query. */
 export interface Term {
@@ -40,7 +41,9 @@ export function termsOf(query: string): Term[] {
     .flatMap((typed) => foldWords(typed).map((folded) => ({ folded, typed: uncased(typed) })))
     .slice(0, MAX_TERMS);
   // One letter is inside nearly every verse. It is a word, or the start of the word being typed after others.
+  // Two letters of an alphabet that writes its vowels say little more, and are the start of a word.
   const leastOf = (folded: string, at: number): number => {
+    if (folded.length === 2 && folded < FIRST_HEBREW) return FIT.start;
     if (folded.length > 1 || UNSPACED.test(folded)) return FIT.inside;
     return at > 0 && at === words.length - 1 ? FIT.start : FIT.rarer;
   };
@@ -72,7 +75,13 @@ export function matchTerm({ spellings: { text, starts }, written }: WordIndex, t
   for (const sought of [folded, ...stems]) {
     const size = sought.length;
     let entry = 0;
-    for (let at = text.indexOf(sought); at >= 0; at = text.indexOf(sought, unspaced ? starts[entry + 1] : at + 1)) {
+    const needle = least >= FIT.start && !unspaced && (size === 1 || !prefixes) ? ` ${sought}` : sought;
+    for (
+      let found = text.indexOf(needle);
+      found >= 0;
+      found = text.indexOf(needle, unspaced ? starts[entry + 1] : found + 1)
+    ) {
+      const at = found + needle.length - size;
       let fit: number = unspaced ? FIT.whole : fitAt(at, at + size);
       if (sought !== folded) fit = fit >= FIT.attached ? FIT.stem : 0;
       if (fit < least) continue;

@@ -48,7 +48,9 @@ export interface WordIndexBuilder {
 
 /** `spell` gives a word's spellings, each after a space or `RARER`. It runs once for each distinct word. */
 export function startWordIndex(spell: (word: string) => string): WordIndexBuilder {
-  const entries = new Map<string, number>();
+  // Hermes looks a string up in an object more than twice as fast as in a Map.
+  const entries: Record<string, number | undefined> = Object.create(null);
+  const written: string[] = [];
   const spellings: string[] = [];
   const starts = [0];
   let stream = new Uint32Array(1 << 16);
@@ -62,19 +64,23 @@ export function startWordIndex(spell: (word: string) => string): WordIndexBuilde
         stream = larger;
       }
       for (let at = 0; at < count; at++) {
-        let entry = entries.get(words[at]);
-        if (entry === undefined) entries.set(words[at], (entry = spellings.push(spell(words[at])) - 1));
+        const word = words[at];
+        let entry = entries[word];
+        if (entry === undefined) {
+          entry = entries[word] = written.push(word) - 1;
+          spellings.push(spell(word));
+        }
         stream[first + at] = entry;
       }
       starts.push(first + count);
     },
     finish() {
       const filled = stream.subarray(0, starts[starts.length - 1]);
-      const words = entries.size > 0x10000 ? filled.slice() : new Uint16Array(filled);
+      const words = written.length > 0x10000 ? filled.slice() : new Uint16Array(filled);
       const verseStarts = new Uint32Array(starts);
-      const verses = invert(words, entries.size, verseStarts);
+      const verses = invert(words, written.length, verseStarts);
       return {
-        written: listStrings(Array.from(entries.keys())),
+        written: listStrings(written),
         spellings: listStrings(spellings),
         words,
         verseStarts,

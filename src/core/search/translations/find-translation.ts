@@ -3,7 +3,7 @@ import type { Found, Span, TranslationHit } from '../found';
 import { findWords } from '../text/find-words';
 import type { Term } from '../text/terms';
 import { entriesOf, itemOf, type WordIndex } from '../text/word-index';
-import { spansIn } from './spans';
+import { joinSpans, spansIn } from './spans';
 
 export function findTranslation(index: WordIndex, terms: readonly Term[]): Found<TranslationHit> {
   const { count, best, wordsIn } = findWords(index, terms);
@@ -19,7 +19,8 @@ export function findTranslation(index: WordIndex, terms: readonly Term[]): Found
     const spans = wordsIn(verse).flatMap(({ at, terms }) =>
       spansIn(words[at], terms).map((span): Span => [offsets[at] + span[0], offsets[at] + span[1]]),
     );
-    return { key: verseAt(verse), text: words.join(' '), spans };
+    const text = words.join(' ');
+    return { key: verseAt(verse), text, spans: joinSpans(text, spans) };
   }
   return { count, first: (limit) => best(limit).map(hitAt) };
 }

@@ -37,10 +37,16 @@ function runSpans(run: string, terms: readonly string[]): Span[] {
       spans.push([start, end]);
     }
   }
+  return spans.sort((a, b) => a[0] - b[0]);
+}
+
+/** Joins spans that overlap, or that only a space parts, as the words of a phrase. */
+export function joinSpans(text: string, spans: readonly Span[]): Span[] {
   const merged: Span[] = [];
-  for (const [start, end] of spans.sort((a, b) => a[0] - b[0])) {
+  for (const [start, end] of spans) {
     const last = merged[merged.length - 1];
-    if (last && start <= last[1]) merged[merged.length - 1] = [last[0], Math.max(end, last[1])];
+    if (last && start <= last[1] + (text[last[1]] === ' ' ? 1 : 0))
+      merged[merged.length - 1] = [last[0], Math.max(end, last[1])];
     else merged.push([start, end]);
   }
   return merged;
