@@ -82,9 +82,12 @@ export function createShelf(prefix: string, { storage, spareCopy }: ShelfOptions
 
   async function put(pairs: readonly Pair[]): Promise<void> {
     if (pairs.length === 0) return;
-    for (const batch of inBatches(pairs)) await storage.setMany(batch);
+    try {
+      for (const batch of inBatches(pairs)) await storage.setMany(batch);
+    } finally {
+      spareCopy?.refresh(pairs.map(([key]) => key));
+    }
     storage.protect();
-    spareCopy?.refresh(pairs.map(([key]) => key));
     if (pairs.length === 1) return showWith(pairs[0][0]);
     isCurrent = false;
     await current();
@@ -95,7 +98,8 @@ export function createShelf(prefix: string, { storage, spareCopy }: ShelfOptions
     for (const key of keys) await storage.remove(key);
     spareCopy?.refresh(keys);
     show(store.getState().entries.filter(({ key }) => !keys.includes(key)));
-    return () => edit(() => put(pairs));
+    // A record that has been stored again since then is newer than what would be put back.
+    return () => edit(({ entries }) => put(pairs.filter(([key]) => !entries.some((entry) => entry.key === key))));
   }
 
   async function edit<T>(change: (editor: ShelfEditor) => Promise<T>): Promise<T> {

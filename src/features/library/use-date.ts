@@ -8,15 +8,12 @@ import { useServices } from '../common/services';
 const formats = new Map<string, Intl.DateTimeFormat>();
 
 function formatFor(language: string, device: DevicePort): Intl.DateTimeFormat {
-  const format =
-    formats.get(language) ??
-    new Intl.DateTimeFormat(regionalForm(language, device.languages()), {
-      year: 'numeric',
-      month: 'short',
-      day: 'numeric',
-    });
-  formats.set(language, format);
-  return format;
+  if (!formats.has(language)) {
+    // Chromium on Linux may report "en-US@posix", which Intl refuses.
+    const [locale] = regionalForm(language, device.languages()).split('@');
+    formats.set(language, new Intl.DateTimeFormat(locale, { year: 'numeric', month: 'short', day: 'numeric' }));
+  }
+  return formats.get(language) as Intl.DateTimeFormat;
 }
 
 /** The day of an ISO time, in the interface's language and digits. */

@@ -36,11 +36,13 @@ test('lists sort newest first, or in the order of the Quran', async () => {
   expect(sorted('quran')).toEqual(['2:9', '2:100', '10:1']);
 });
 
-test('every verse can be a favourite', async () => {
+test('every verse can be a favourite, and those of one date stand in their own order', async () => {
   const device = openDevice();
   await device.favourites.add(allVerses().map((verseKey) => ({ verseKey, createdAt: '2027-01-01T00:00:00.000Z' })));
   const entries = await device.restart().favourites.list();
-  expect(sortEntries(entries, 'quran').map(({ verseKey }) => verseKey)).toEqual(allVerses());
+  for (const order of ['quran', 'date'] as const) {
+    expect(sortEntries(entries, order).map(({ verseKey }) => verseKey)).toEqual(allVerses());
+  }
 });
 
 test('undoing a removal brings back the date', async () => {

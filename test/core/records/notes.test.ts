@@ -47,6 +47,15 @@ test('undoing a deletion brings back the same note', async () => {
   expect(await device.allNotes()).toEqual([note]);
 });
 
+test('undoing a deletion does not replace a later edit', async () => {
+  const device = openDevice();
+  const note = await device.write('3:8', 'One');
+  const undo = await device.notes.remove(noteKey(note));
+  await device.edit(note, 'Two');
+  await undo();
+  expect(await device.bodies()).toEqual(['Two']);
+});
+
 describe.each([
   ['damaged', '{"version":1,"value":{"body":"half a no'],
   ['newer', '{"version":2,"value":{}}'],
