@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { ReadPiece } from '../src/quran/pieces';
 import { PROJECT_ROOT } from './source/packages';
@@ -11,4 +11,4 @@ export const GENERATED_DIR = join(PROJECT_ROOT, 'src', 'quran', 'generated');
 export const outputFile = (name: string): string => (name.endsWith('.ts') ? name : `${name}.bin`);
 
 export const readGeneratedPiece: ReadPiece = async (name) =>
-  new Uint8Array(await readFile(join(GENERATED_DIR, outputFile(name))));
+  new Uint8Array(readFileSync(join(GENERATED_DIR, outputFile(name))));
