@@ -7,6 +7,11 @@ const config = getDefaultConfig(__dirname);
 // The bundled Quran's pieces are binary assets, read when they are needed.
 config.resolver.assetExts.push('bin');
 
+// A module is run when it is first used, not at start-up.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // These can hold tens of thousands of audio files, which Metro would otherwise crawl and watch.
 const folders = ['.cache', 'content', 'dist', 'test-results'].map((folder) => join(__dirname, folder) + sep);
 config.resolver.blockList = [

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import type { TabRoutes } from '../features/common/routes';
 import { HomeScreen } from '../features/home/home-screen';
 import { LibraryScreen } from '../features/library/library-screen';
+import { useLibraryWarmUp } from '../features/library/use-library-warm-up';
 import { MiniPlayer } from '../features/player/mini-player';
 import { SearchScreen } from '../features/search/search-screen';
 import { Icon } from '../ui/icon';
@@ -56,6 +57,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
 }
 
 export function Tabs(): ReactElement {
+  useLibraryWarmUp();
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       {TABS.map(({ name, component }) => (

@@ -85,7 +85,7 @@ const useStyles = makeStyles(({ colors }) => ({
   chip: {
     flexGrow: 1,
     maxWidth: '100%',
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.line,

@@ -51,4 +51,5 @@ export async function renderScreen(element: ReactElement, options: Options = {})
 /** Nothing lays views out under Jest, and the Reader draws only once it knows its size. */
 export async function layOutReader(width = 390, height = 760) {
   fireEvent(await screen.findByTestId('reader'), 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
+  await act(async () => {});
 }

@@ -36,24 +36,27 @@ interface Needs {
   onSaveFailure?(failure: SaveFailure): void;
 }
 
-export function createBookmark({ clock, ...needs }: Needs): BookmarkStore {
+export function createBookmark({ storage, clock, onSaveFailure }: Needs): BookmarkStore {
   const initial: Bookmarks = { reading: null, marked: null };
-  const stored = createStoredValue({ ...needs, key: 'bookmark', version: 1, schema: BookmarksSchema, initial });
+  const stored = createStoredValue({ storage, key: 'bookmark', version: 1, schema: BookmarksSchema, initial });
   const at = (verseKey: VerseKey, view: ReaderView): Bookmark => ({
     verseKey,
     page: PAGES.of(verseKey),
     view,
     updatedAt: new Date(clock.now()).toISOString(),
   });
+  let lastResult: SaveResult = 'saved';
+
+  async function save(change: Partial<Bookmarks>): Promise<SaveResult> {
+    const result = await stored.update((bookmarks) => ({ ...bookmarks, ...change }));
+    // On a full device, reading on must not raise the same message at every verse.
+    if (result !== 'saved' && (change.marked || result !== lastResult)) onSaveFailure?.(result);
+    return (lastResult = result);
+  }
+
   return {
     ...stored,
-    moveTo(verseKey, view) {
-      const reading = at(verseKey, view);
-      return stored.update((bookmarks) => ({ ...bookmarks, reading }));
-    },
-    mark(verseKey, view) {
-      const place = at(verseKey, view);
-      return stored.update(() => ({ reading: place, marked: place }));
-    },
+    moveTo: (verseKey, view) => save({ reading: at(verseKey, view) }),
+    mark: (verseKey, view) => save({ reading: at(verseKey, view), marked: at(verseKey, view) }),
   };
 }

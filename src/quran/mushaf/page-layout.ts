@@ -1,3 +1,4 @@
+import type { VerseKey } from '../verse-key';
 import { EM, MEASURE } from './metrics';
 import type { PageLine, Token } from './part';
 import { naturalWidth, reflow, setLine, type SetLine } from './typeset';
@@ -7,6 +8,7 @@ const LINES = 15;
 const LEADING = { least: 1.7, reflowed: 2, most: 2.5 };
 /** A page is never drawn smaller than this to fit a low screen, such as a phone on its side. It scrolls instead. */
 const SMALLEST_SIZE = 11;
+const SCROLLING_SIZE = 32;
 
 export type Row = { kind: 'header' | 'basmala'; surah: number } | { kind: 'text'; line: SetLine };
 
@@ -21,7 +23,7 @@ export interface PageFit {
 export function fitPage(width: number, height: number, measure = MEASURE, lines = LINES): PageFit {
   const widest = (width * EM) / measure;
   const fitted = Math.min(widest, height / lines / LEADING.least);
-  const size = fitted >= Math.min(widest, SMALLEST_SIZE) ? fitted : widest;
+  const size = fitted >= Math.min(widest, SMALLEST_SIZE) ? fitted : Math.min(widest, SCROLLING_SIZE);
   const rowHeight = Math.max(size * LEADING.least, Math.min(height / lines, size * LEADING.most));
   return { size, rowHeight, width: (size * measure) / EM };
 }
@@ -35,8 +37,12 @@ export const fitLargeText = (width: number, size: number): PageFit => ({
 /** The two opening pages have short, centred lines inside a frame. */
 export const isOpeningPage = (page: number): boolean => page <= 2;
 
-export const longestLine = (lines: readonly PageLine[]): number =>
-  Math.max(...lines.map((line) => (line.kind === 'text' ? naturalWidth(line.tokens) : 0)));
+/** A little short of the longest line, which is squeezed so that all can be larger. */
+export const openingMeasure = (lines: readonly PageLine[]): number =>
+  0.9 * Math.max(...lines.map((line) => (line.kind === 'text' ? naturalWidth(line.tokens) : 0)));
+
+export const versesOn = (row: Row | undefined): VerseKey[] =>
+  row?.kind === 'text' ? [...new Set(row.line.tokens.map(({ key }) => key as VerseKey))] : [];
 
 export const printedRows = (lines: readonly PageLine[], measure = MEASURE): Row[] =>
   lines.map((line) =>

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { Settings } from '../../../src/core/settings/settings';
 
 /** Opens a link as a reader who is past first run and has these settings. Later changes survive a reload. */
@@ -22,4 +22,27 @@ export async function openActions(page: Page, key: string) {
     .getByRole('button', { name: /^Actions for/ })
     .click();
   await expect(page.getByRole('dialog')).toBeVisible();
+}
+
+/** How far a verse's row is below the top of the list, or Infinity while it is not drawn. */
+export const distanceFromTop = (page: Page, key: string) =>
+  page.evaluate((verse) => {
+    const top = (id: string) => document.querySelector(`[data-testid="${id}"]`)?.getBoundingClientRect().top;
+    return (top(`verse-${verse}`) ?? Infinity) - (top('reader') ?? 0);
+  }, key);
+
+export const expectAtTop = (page: Page, key: string) =>
+  expect.poll(async () => Math.abs(await distanceFromTop(page, key)), key).toBeLessThan(2);
+
+export async function expectPage(page: Page, number: number) {
+  await expect(mushafPage(page, number)).toBeInViewport({ ratio: 0.99 });
+  await expect(mushafPage(page, number).getByTestId('quran-line').first()).toBeVisible();
+}
+
+export async function longPress(page: Page, target: Locator, across = 0.5) {
+  const { x, y, width, height } = (await target.boundingBox())!;
+  await page.mouse.move(x + width * across, y + height / 2);
+  await page.mouse.down();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.mouse.up();
 }

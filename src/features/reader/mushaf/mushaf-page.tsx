@@ -1,7 +1,8 @@
 import { memo, useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { HIZBS, JUZS, PAGES } from '../../../quran/divisions';
+import { fitPage } from '../../../quran/mushaf/page-layout';
 import { surahOf } from '../../../quran/verse-key';
 import { DirectionView } from '../../../ui/direction';
 import { Text } from '../../../ui/text';
@@ -10,8 +11,8 @@ import { COLUMN_WIDTH, TOUCH_TARGET, typeScale } from '../../../ui/tokens';
 import type { Size } from '../../../ui/use-size';
 import { joinFacts, useNames } from '../../common/names';
 import { NotLoaded } from '../../common/not-loaded';
+import { useSettings } from '../../common/services';
 import { useDrawable } from '../../verse/use-mushaf';
-import { TOUCH_ONLY } from '../reader-line';
 import { PageText } from './page-text';
 
 const HEADER_HEIGHT = 32;
@@ -29,6 +30,7 @@ export const MushafPage = memo(function MushafPage({ page, width, height, curren
   const { t } = useTranslation();
   const names = useNames();
   const { direction } = useTheme();
+  const largeSize = useSettings(({ largeText, arabicSize }) => largeText && arabicSize);
   const first = PAGES.firstVerse(page);
   const { mushaf, paint, retry } = useDrawable(first);
   const box = {
@@ -53,7 +55,10 @@ export const MushafPage = memo(function MushafPage({ page, width, height, curren
       {...(Platform.OS === 'web' && { inert: !current })}
       style={{ width, height }}
     >
-      <DirectionView direction={direction} style={[styles.header, { width: box.width }]}>
+      <DirectionView
+        direction={direction}
+        style={[styles.header, { width: largeSize ? box.width : fitPage(box.width, box.height).width }]}
+      >
         <Text {...head} color="primary">
           {names.surah(surahOf(first))}
         </Text>
@@ -61,17 +66,15 @@ export const MushafPage = memo(function MushafPage({ page, width, height, curren
           {t('quran.juzNumber', { number: JUZS.of(first) })}
         </Text>
       </DirectionView>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
-        <Pressable {...TOUCH_ONLY} onPress={onTap} style={[styles.body, styles.centred]}>
-          {mushaf ? (
-            (current || ready) && (
-              <PageText {...{ mushaf, paint, page, onTap }} {...box} current={ready === 'current'} />
-            )
-          ) : (
-            <NotLoaded retry={retry} />
-          )}
-        </Pressable>
-      </ScrollView>
+      <View style={styles.body}>
+        {mushaf ? (
+          (current || ready) && (
+            <PageText {...{ mushaf, paint, page, largeSize, onTap }} {...box} current={ready === 'current'} />
+          )
+        ) : (
+          <NotLoaded retry={retry} />
+        )}
+      </View>
       <View style={styles.footer}>
         <Text {...head} color="inkSoft" centered>
           {joinFacts(t, t('quran.pageNumber', { number: page }), t('quran.hizbNumber', { number: HIZBS.of(first) }))}
@@ -91,6 +94,5 @@ const styles = StyleSheet.create({
   },
   footer: { height: FOOTER_HEIGHT, justifyContent: 'center' },
   head: { fontSize: typeScale.label, lineHeight: HEADER_HEIGHT },
-  body: { flexGrow: 1 },
-  centred: { alignItems: 'center', justifyContent: 'center', outlineWidth: 0 },
+  body: { flex: 1 },
 });

@@ -50,6 +50,8 @@ function Spreads({ width, height, onTap, perSpread }: PagerProps & { perSpread: 
 
   const positioned = useRef(false);
   function onScroll(offset: number): void {
+    // A browser sends one last event, at offset 0, after the list has gone.
+    if (!list.current) return;
     const wanted = Math.ceil(PAGES.of(place.getState().verse) / perSpread);
     const reached = Math.min(count, Math.max(1, count - Math.round(offset / width)));
     if (Math.abs(offset - (count - wanted) * width) < 2) positioned.current = true;

@@ -1,23 +1,25 @@
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { EM, MEASURE } from '../../../quran/mushaf/metrics';
 import type { Mushaf } from '../../../quran/mushaf/mushaf';
 import {
   fitLargeText,
   fitPage,
   isOpeningPage,
-  longestLine,
+  openingMeasure,
   printedRows,
   reflowedRows,
+  versesOn,
 } from '../../../quran/mushaf/page-layout';
 import type { Paint } from '../../../quran/mushaf/paths';
 import { frameThickness, pageFrame } from '../../../ui/ornaments/compositions';
 import { Ornamented } from '../../../ui/ornaments/ornamented';
 import { space } from '../../../ui/tokens';
 import type { Size } from '../../../ui/use-size';
-import { useSettings } from '../../common/services';
 import { Basmala, SurahTitle } from '../../verse/surah-title';
-import { ReaderLine } from '../reader-line';
+import { isNear, roughly } from '../near';
+import { useReader } from '../reader-context';
+import { ReaderLine, TOUCH_ONLY } from '../reader-line';
 import { PageVerses } from './page-verses';
 
 /** The frame of the opening pages, as its height over its width. */
@@ -27,21 +29,32 @@ interface PageTextProps extends Size {
   mushaf: Mushaf;
   paint: Paint;
   page: number;
+  /** The size of "Large text", when that is on. */
+  largeSize: number | false;
   current: boolean;
   onTap(): void;
 }
 
-/** A page's lines, fitted to a box. */
-export function PageText({ mushaf, paint, page, width, height, current, onTap }: PageTextProps): ReactElement {
-  const largeSize = useSettings(({ largeText, arabicSize }) => largeText && arabicSize);
+/** A page's lines, fitted to a box, or scrolling in it when they are larger. */
+export function PageText({
+  mushaf,
+  paint,
+  page,
+  largeSize,
+  width,
+  height,
+  current,
+  onTap,
+}: PageTextProps): ReactElement {
+  const { place } = useReader();
   const lines = useMemo(() => mushaf.page(page), [mushaf, page]);
 
   const framed = isOpeningPage(page) && !largeSize;
-  const frameWidth = fitPage(width, height).width;
+  const frameWidth = Math.max(fitPage(width, height).width, Math.min(width, height / FRAME_SHAPE.least));
   const frameHeight = Math.max(frameWidth * FRAME_SHAPE.least, Math.min(height, frameWidth * FRAME_SHAPE.most));
-  const inset = 2 * (frameThickness(frameWidth) + space.md);
+  const inset = 2 * (frameThickness(frameWidth) + space.sm);
 
-  const measure = largeSize ? (width * EM) / largeSize : framed ? longestLine(lines) : MEASURE;
+  const measure = largeSize ? (width * EM) / largeSize : framed ? openingMeasure(lines) : MEASURE;
   const rows = useMemo(() => (largeSize ? reflowedRows : printedRows)(lines, measure), [largeSize, lines, measure]);
   const printedFit = framed
     ? fitPage(frameWidth - inset, frameHeight - inset, measure, lines.length)
@@ -49,36 +62,70 @@ export function PageText({ mushaf, paint, page, width, height, current, onTap }:
   const fit = largeSize ? fitLargeText(width, largeSize) : printedFit;
   const { size, rowHeight } = fit;
 
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [scrolled, setScrolled] = useState(0);
+  const scrolls = rows.length * rowHeight > height + 1;
+  useEffect(() => {
+    if (!scrolls) return;
+    function showVerse(): void {
+      const row = rows.findIndex((each) => versesOn(each).includes(place.getState().verse));
+      // A verse that opens a surah comes with the title and basmala above it.
+      const top =
+        rows
+          .slice(0, row)
+          .map(({ kind }) => kind)
+          .lastIndexOf('text') + 1;
+      if (row >= 0) scroller.current?.scrollTo({ y: top * rowHeight, animated: false });
+    }
+    showVerse();
+    return place.subscribe((now, before) => now.jumps !== before.jumps && showVerse());
+  }, [place, rows, rowHeight, scrolls]);
+
   const text = (
     <View style={{ width: fit.width }}>
       {rows.map((row, index) =>
-        row.kind === 'text' ? (
+        row.kind === 'text' && isNear(index * rowHeight, scrolled, height) ? (
           <ReaderLine key={index} line={row.line} height={rowHeight} draw={mushaf.draw} {...{ size, paint, onTap }} />
         ) : (
-          <View key={index} aria-hidden style={[styles.opening, { height: rowHeight }]}>
-            {row.kind === 'header' ? (
+          <View key={index} aria-hidden style={[styles.centred, { height: rowHeight }]}>
+            {row.kind === 'header' && (
               <SurahTitle
                 mushaf={mushaf}
                 surah={row.surah}
                 width={fit.width}
-                height={Math.min(rowHeight - 2, fit.width / 8.4)}
+                height={Math.min(rowHeight - 2, fit.width / 7.5)}
               />
-            ) : (
-              <Basmala mushaf={mushaf} surah={row.surah} size={size} width={fit.width} />
             )}
+            {row.kind === 'basmala' && <Basmala mushaf={mushaf} surah={row.surah} size={size} width={fit.width} />}
           </View>
         ),
       )}
       {current && <PageVerses rows={rows} fit={fit} />}
     </View>
   );
-  return framed ? (
-    <Ornamented composition={pageFrame} width={frameWidth} height={frameHeight}>
-      {text}
-    </Ornamented>
-  ) : (
-    text
+  return (
+    <ScrollView
+      ref={scroller}
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.grow}
+      scrollEventThrottle={100}
+      onScrollBeginDrag={() => place.scrolled()}
+      onScroll={({ nativeEvent }) => setScrolled(roughly(nativeEvent.contentOffset.y))}
+    >
+      <Pressable {...TOUCH_ONLY} onPress={onTap} style={[styles.grow, styles.centred]}>
+        {framed ? (
+          <Ornamented composition={pageFrame} width={frameWidth} height={frameHeight}>
+            {text}
+          </Ornamented>
+        ) : (
+          text
+        )}
+      </Pressable>
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ opening: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  centred: { alignItems: 'center', justifyContent: 'center', outlineWidth: 0 },
+});

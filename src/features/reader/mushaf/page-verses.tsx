@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
-import type { PageFit, Row } from '../../../quran/mushaf/page-layout';
+import { versesOn, type PageFit, type Row } from '../../../quran/mushaf/page-layout';
 import { FIRST_VERSE, verseOf, type VerseKey } from '../../../quran/verse-key';
 import { useTheme } from '../../../ui/theme';
 import { useNames } from '../../common/names';
@@ -18,9 +18,6 @@ interface PageProps {
 }
 
 const DOT = 6;
-
-const versesOn = (row: Row | undefined): VerseKey[] =>
-  row?.kind === 'text' ? [...new Set(row.line.tokens.map(({ key }) => key as VerseKey))] : [];
 
 const across = (from: number, rows: number, { rowHeight }: PageFit): ViewStyle => ({
   ...styles.across,

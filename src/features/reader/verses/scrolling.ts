@@ -7,7 +7,7 @@ import { verseOf, type VerseKey } from '../../../quran/verse-key';
 /** The verse being read is the one this far below the top, so that a sliver of the one above does not count. */
 const READING_LINE = 40;
 /** A scroll this long after the rows last moved is the reader's even without a touch, as from a screen reader. */
-const QUIET_MS = 500;
+const QUIET_MS = 600;
 
 export interface Scrolling {
   offset: StoreApi<number>;
@@ -28,7 +28,15 @@ export function createScrolling(place: PlaceStore, verses: readonly VerseKey[], 
   let list: FlashListRef<VerseKey> | null = null;
   let held = true;
   let seeking = false;
-  let movedAt = clock.now();
+  let quiet = false;
+  let cancelQuiet: (() => void) | undefined;
+
+  // In two halves, so that one long task cannot use up the wait before the list's own scroll events have arrived.
+  function awaitQuiet(): void {
+    quiet = false;
+    cancelQuiet?.();
+    cancelQuiet = clock.after(QUIET_MS / 2, () => (cancelQuiet = clock.after(QUIET_MS / 2, () => (quiet = true))));
+  }
 
   function topOf(verse: VerseKey): number | undefined {
     const layout = list?.getLayout(verseOf(verse) - 1);
@@ -54,7 +62,7 @@ export function createScrolling(place: PlaceStore, verses: readonly VerseKey[], 
     // The first verse comes with its surah's title.
     const top = verse === verses[0] ? 0 : topOf(verse);
     if (!held || seeking || top === undefined) return;
-    movedAt = clock.now();
+    awaitQuiet();
     list?.scrollToOffset({ offset: top, animated: false });
     offset.setState(top);
     reportShown();
@@ -88,9 +96,13 @@ export function createScrolling(place: PlaceStore, verses: readonly VerseKey[], 
       held = false;
     },
     onScroll(y) {
-      if (clock.now() - movedAt > QUIET_MS && !seeking && Math.abs(y - offset.getState()) > 1) held = false;
+      // A browser sends one last event, at offset 0, after the list has gone.
+      if (!list) return;
+      const strayed = Math.abs(y - offset.getState()) > 1;
       offset.setState(y);
-      if (held) return;
+      if (held && (seeking || !strayed)) return;
+      if (held && !quiet) return hold();
+      held = false;
       place.scrolled(verseAt(y + READING_LINE));
       reportShown();
     },

@@ -3,6 +3,7 @@ import type { Mushaf } from '../../../quran/mushaf/mushaf';
 import type { Token } from '../../../quran/mushaf/part';
 import type { Paint } from '../../../quran/mushaf/paths';
 import type { VerseKey } from '../../../quran/verse-key';
+import { isNear, roughly } from '../near';
 import type { Scrolling } from './scrolling';
 
 export interface RowPlace {
@@ -20,16 +21,11 @@ export interface ArabicProps extends RowPlace {
   onTap(token?: Token): void;
 }
 
-const STEP = 400;
-
-/**
- * Tells whether a height within a row's Arabic is near the screen. The rest of a tall verse is left undrawn, since
- * Android keeps a bitmap for each line and 2:282 has dozens.
- */
+/** Tells whether a point within a row's Arabic, which is `height` tall, is near the screen. */
 export function useNear({ verse, screenHeight, scrolling }: RowPlace, height: number): (y: number) => boolean {
   const passed = useStore(scrolling.offset, (offset) => {
     const within = height > screenHeight ? offset - (scrolling.topOf(verse) ?? offset) : 0;
-    return STEP * Math.round(Math.max(0, Math.min(height, within)) / STEP);
+    return roughly(Math.max(0, Math.min(height, within)));
   });
-  return (y) => y > passed - 2 * STEP && y < passed + screenHeight + 2 * STEP;
+  return (y) => isNear(y, passed, screenHeight);
 }

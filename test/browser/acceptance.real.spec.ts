@@ -1,0 +1,3 @@
+import { firstRunCheck } from './acceptance/first-run';
+
+firstRunCheck();

@@ -1,0 +1,1 @@
+export const stringsOf = (language: string) => require(`../../../src/i18n/locales/${language}`).default;

@@ -1,0 +1,91 @@
+import { expect, test } from '@playwright/test';
+import { quranJsonVerses } from '../../dev/stand-in/packs';
+import { button, expectAtTop, expectPage, longPress, openApp, verseRow } from './support/app';
+
+const english = quranJsonVerses('en');
+
+test('2:282 opens at the top with two translations at the largest sizes, and stays there through every change', async ({
+  page,
+}) => {
+  await openApp(page, '/2/282', { translationIds: ['en-saheeh', 'ur-maududi'], arabicSize: 44, transSize: 28 });
+  await expect(verseRow(page, '2:282')).toContainText(english['2:282']);
+  await expect(verseRow(page, '2:282')).toContainText(quranJsonVerses('ur')['2:282']);
+  await expectAtTop(page, '2:282');
+  expect(await verseRow(page, '2:282').getByTestId('quran-line').count()).toBeLessThan(25);
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(verseRow(page, '2:282')).toHaveCSS('width', '688px');
+  await expectAtTop(page, '2:282');
+
+  await button(page, 'Settings').click();
+  await button(page, 'Decrease: Arabic size').click();
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await page.getByRole('button', { name: /App language/ }).click();
+  await page.getByRole('radio', { name: 'العربية' }).click();
+  await button(page, 'رجوع').click();
+  await button(page, 'رجوع').click();
+  await expectAtTop(page, '2:282');
+  expect((await button(page, 'رجوع').boundingBox()).x).toBeGreaterThan(700);
+});
+
+test('scrolling through a tall verse leaves none of its lines undrawn', async ({ page }) => {
+  await openApp(page, '/2/282', { arabicSize: 44 });
+  await expectAtTop(page, '2:282');
+  await page.mouse.move(200, 400);
+  for (let step = 0; step < 3; step++) {
+    await page.mouse.wheel(0, 600);
+    await page.waitForTimeout(200);
+    await expect
+      .poll(() =>
+        page.evaluate(() =>
+          [100, 800].map((y) => !!document.elementFromPoint(200, y).closest('[data-testid=quran-line]')),
+        ),
+      )
+      .toEqual([true, true]);
+  }
+});
+
+test('a link opens at once on a first visit, and brings the translation in the device’s language', async ({ page }) => {
+  await page.goto('/2/255');
+  await expect(verseRow(page, '2:255')).toContainText(english['2:255']);
+  await expectAtTop(page, '2:255');
+  await page.goto('/juz/30');
+  await expect(verseRow(page, '78:1')).toBeInViewport();
+  await page.goto('/page/50');
+  await expectPage(page, 50);
+  await page.goto('/2');
+  await expectPage(page, 2);
+});
+
+test('an invalid link leads to Home with a message', async ({ page }) => {
+  await page.goto('/2/287');
+  await expect(page.getByRole('alert')).toHaveText('That link does not lead to a place in the Quran.');
+  await expect(page.getByText('Start with Al-Fatiha')).toBeVisible();
+});
+
+test('reading moves on to the next surah and back, and to any verse', async ({ page }) => {
+  await openApp(page, '/112/4');
+  await button(page, 'Next: Al-Falaq').click();
+  await expect(verseRow(page, '113:1')).toBeInViewport();
+  await button(page, 'Previous surah').click();
+  await expect(verseRow(page, '112:1')).toBeInViewport();
+
+  for (const verse of ['200', '20']) {
+    await button(page, /Go to$/).click();
+    await page.getByRole('textbox', { name: 'Surah' }).fill('26');
+    await page.getByRole('textbox', { name: 'Verse' }).fill(verse);
+    await page.keyboard.press('Enter');
+    await expectAtTop(page, `26:${verse}`);
+  }
+  await longPress(page, verseRow(page, '26:20'));
+  await expect(page.getByRole('dialog')).toContainText("Ash-Shu'ara 26:20");
+});
+
+test('the browser’s Back leaves the Reader in one step, however far it has moved', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('button', { name: /Al-Baqarah/ }).click();
+  await button(page, 'Next surah').click();
+  await expect(page).toHaveURL('/3/1');
+  await page.goBack();
+  await expect(page.getByTestId('continue-reading')).toContainText('3:1');
+});
