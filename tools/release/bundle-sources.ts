@@ -6,12 +6,15 @@ const STAND_IN_PACKAGE = /node_modules\/(quran-json|fake-indexeddb|wasm-media-en
 /** Besides the app and its packages, a bundle has modules that Metro and Expo make up. */
 const SHIPPED = /^(\/?(index\.ts$|(src|assets|node_modules)\/)|\0|__prelude__$)/;
 
+type SourceMap = { sources: string[] } | { sections: { map: SourceMap }[] };
+
+const sourcesOf = (map: SourceMap): string[] =>
+  'sections' in map ? map.sections.flatMap((section) => sourcesOf(section.map)) : map.sources;
+
 /** The modules of every bundle in an export, by its source maps. */
 export function bundleSources(folder: string): string[] {
   const bundles = readdirSync(folder, { recursive: true, encoding: 'utf8' }).filter((name) => /\.(js|hbc)$/.test(name));
-  return bundles.flatMap(
-    (name) => (JSON.parse(readFileSync(join(folder, `${name}.map`), 'utf8')) as { sources: string[] }).sources,
-  );
+  return bundles.flatMap((name) => sourcesOf(JSON.parse(readFileSync(join(folder, `${name}.map`), 'utf8'))));
 }
 
 /** Throws unless the modules are the app's, and no stand-in is among them. */
