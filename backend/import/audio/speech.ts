@@ -9,7 +9,7 @@ import { AbsentError } from '../errors';
 export const ESPEAK_COMMAND = 'espeak-ng -v {voice} -s 150 -b 1 --stdin -w {wav}';
 
 const TIMEOUT_MS = 300_000;
-const MP3_SETTINGS = ['-ac', '1', '-codec:a', 'libmp3lame', '-b:a', '48k'];
+const MP3_SETTINGS = ['-ac', '1', '-codec:a', 'libmp3lame', '-b:a', '48k', '-compression_level', '7'];
 
 export interface Speech {
   /** Tells one program, or one set of its options, from another. */
