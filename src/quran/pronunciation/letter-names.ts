@@ -4,5 +4,5 @@ export const LETTER_NAMES: Record<string, string> = {
   'ا': 'ʾalif', 'ب': 'bā', 'ت': 'tā', 'ث': 'ṯā', 'ج': 'jīm', 'ح': 'ḥā', 'خ': 'ḫā', 'د': 'dāl', 'ذ': 'ḏāl', 'ر': 'rā',
   'ز': 'zāy', 'س': 'sīn', 'ش': 'šīn', 'ص': 'ṣād', 'ض': 'ḍād', 'ط': 'ṭā', 'ظ': 'ẓā', 'ع': 'ʿayn', 'غ': 'ġayn', 'ف': 'fā',
   'ق': 'qāf', 'ك': 'kāf', 'ل': 'lām', 'م': 'mīm', 'ن': 'nūn', 'ه': 'hā', 'و': 'wāw', 'ي': 'yā',
-  'ء': 'hamzah', 'ٱ': 'hamzatul-waṣl', 'ة': 'tā marbūṭah', 'ى': 'ʾalif maqṣūrah',
+  'ء': 'hamzah', 'ٱ': 'ʾalif waṣl', 'ة': 'tā marbūṭah', 'ى': 'ʾalif maqṣūrah',
 };

@@ -24,7 +24,7 @@ test('a word’s letters have their names and sounds', async () => {
   await renderScreen(<WordLetters verseKey={FIRST_VERSE} word={4} />);
   const letters = await screen.findAllByRole('listitem');
   expect(letters).toHaveLength(6);
-  expect(letters[0]).toHaveTextContent(/Not said.*Hamzatul-wasl/);
+  expect(letters[0]).toHaveTextContent(/Not said.*Alif wasl/);
   expect(letters[4]).toHaveTextContent(/ي.*ee.*Yaa/);
 });
 

@@ -27,7 +27,7 @@ test.each([
 test('a word is spelled out with each letter’s name, and no sound for a silent one', () => {
   const { word, previous } = wordAt('1:2:4');
   expect(spellOut(word, previous).map(({ name, sound }) => `${name}=${sound}`)).toEqual([
-    'hamzatul-waṣl=',
+    'ʾalif waṣl=',
     'lām=l',
     'ʿayn=ʿ',
     'ʾalif=ʾā',

@@ -1,4 +1,4 @@
-import { isOneOf, type Consonant } from '../phonemes';
+import { isOneOf } from '../phonemes';
 import { JOINT, plain } from '../symbols';
 import {
   applyHabits,
