@@ -34,8 +34,7 @@ export interface Surroundings extends Omit<LiveOptions, 'cacheDir' | 'progress'>
 
 async function importUpstreams(run: ImportRun, audio: AudioPlan): Promise<void> {
   await importTranslations(run);
-  await importStudy(run);
-  await importAudio(run, audio);
+  await Promise.all([importStudy(run), importAudio(run, audio)]);
 }
 
 function withdraw({ site, report }: ImportRun, id: string): void {

@@ -25,7 +25,7 @@ interface Numbering {
   after: boolean;
 }
 
-const CLOSING_NUMBERS = / ?\([\d\s\u0640\u060c,–-]+\)/g;
+const CLOSING_NUMBERS = / ?\([\d\s\u0640\u060c\u200d,–-]+\)/g;
 const numberings = new WeakMap<Texts['verses'], Numbering>();
 
 function numberingOf({ verses }: Texts): Numbering {

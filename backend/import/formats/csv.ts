@@ -37,15 +37,14 @@ function readRecords(text: string, options: Options): string[][] {
   }
 }
 
+const isNotice = (cells: readonly string[]): boolean =>
+  /^(?:Translation Info|#[ -]|#$)/.test(cells.find(Boolean) ?? '') && !columnsByHeading(cells);
+
 /** QuranEnc's CSV, or any spreadsheet's table of surah, verse and text. */
 export function parseCsv(text: string): SourceText {
   const { options, columns, firstRow } = findLayout(text);
   const records = readRecords(text, options);
   const lastRow = records.findLastIndex((cells) => readNumber(cells[columns.verse]) !== undefined);
-  const isNotice = (cells: string[]): boolean =>
-    /^(?:Translation Info|#)/.test(cells.find(Boolean) ?? '') &&
-    readNumber(cells[columns.verse]) === undefined &&
-    !columnsByHeading(cells);
   const rows: Row[] = [];
   let surah: number | undefined;
 
@@ -54,7 +53,7 @@ export function parseCsv(text: string): SourceText {
     const line = index + 1;
     const verse = readNumber(cells[columns.verse]);
     const hasText = /\p{L}/u.test(cells[columns.text] ?? '');
-    if (verse === undefined && (!hasText || isNotice(cells) || columnsByHeading(cells))) continue;
+    if (isNotice(cells) || (verse === undefined && (!hasText || columnsByHeading(cells)))) continue;
     // A spreadsheet's row of totals.
     if (index === lastRow && !hasText) continue;
     // Merged cells give the surah on its first verse only.

@@ -3,14 +3,7 @@ import { readNumber, withNotice, type Row, type SourceText } from './rows';
 
 export const tanzilUrl = (id: string): string => `https://tanzil.net/trans/${id}?type=txt-2`;
 
-function linesOf(text: string): string[] {
-  let lines = text.split(/\r*\n|\r/);
-  // A bar that ends every line is an empty column. On some lines only, it is Hindi's full stop.
-  while (lines.some(Boolean) && lines.every((line) => !line || line.endsWith('|'))) {
-    lines = lines.map((line) => line.slice(0, -1));
-  }
-  return lines;
-}
+const linesOf = (text: string): string[] => text.split(/\r*\n|\r/);
 
 function readLine(line: string): Row | undefined {
   const [first, second, ...rest] = line.split('|');
@@ -39,5 +32,9 @@ export function parseTanzil(text: string): SourceText {
       );
     }
   });
+  // A bar that ends every verse is an empty column. On some verses only, it is Hindi's full stop.
+  while (rows.length > 0 && rows.every((row) => row.text.endsWith('|'))) {
+    for (const row of rows) row.text = row.text.slice(0, -1);
+  }
   return withNotice(rows, noticeLines);
 }

@@ -15,7 +15,7 @@ import { modelWords } from './word-fit';
 
 const EVERY_ROW = range(0, VERSE_COUNT - 1);
 
-/** Sound editions stay under 0.3, and verses in no order give about 0.9. */
+/** Sound editions reach 0.31, and verses in no order give about 1.1. */
 const WIDEST_SPREAD = 0.5;
 const MOST_GARBLED = 60;
 const MOST_SUSPECTS = 60;

@@ -16,6 +16,8 @@ export interface PackDraft {
 }
 
 const compress = promisify(gzip);
+// Level 9 takes over twice as long on Indic text to save 1%. With one large chunk, zlib never waits for the main thread.
+const GZIP = { level: 7, chunkSize: 1 << 20 };
 
 export const hasPackFiles = (dir: string, entry: PackEntry): boolean =>
   ['', '.gz'].every((suffix) => existsSync(join(dir, packPath(entry) + suffix)));
@@ -38,7 +40,7 @@ export async function writePackFiles(dir: string, draft: PackDraft, listed?: Pac
   if (!existsSync(file)) await writeWhole(file, data);
   // Another zlib may compress differently, and a published file must not change.
   let zipped = await readIfPresent(`${file}.gz`);
-  if (!zipped) await writeWhole(`${file}.gz`, (zipped = await compress(data, { level: 9, chunkSize: 1 << 20 })));
+  if (!zipped) await writeWhole(`${file}.gz`, (zipped = await compress(data, GZIP)));
 
   return v.parse(PackEntrySchema, {
     ...draft.entry,

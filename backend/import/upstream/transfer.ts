@@ -1,7 +1,7 @@
 import { AbsentError } from '../errors';
 import type { CachedFile } from './cached-file';
 
-const MAX_SOURCE_BYTES = 64 * 1024 * 1024;
+export const MAX_SOURCE_BYTES = 64 * 1024 * 1024;
 
 // QuranEnc refuses the user agents of HTTP libraries.
 const USER_AGENT = 'Mozilla/5.0 (compatible; quran-translation content importer)';

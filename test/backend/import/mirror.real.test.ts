@@ -105,7 +105,7 @@ test.each(FIT)('$edition keeps its text, words and footnotes in every verse', as
   const rows = await upstreamRows(audited);
   expect(rows.map(([key]) => key).sort()).toEqual(allVerses().sort());
   // Uyghur joins verse numbers with a tatweel, and Indonesian labels two footnotes with a "b".
-  const letters = (text: string) => text.replace(/\d b\]|[\s\p{N}\p{P}\u00ad\u0640]/gu, '');
+  const letters = (text: string) => text.replace(/\d b\]|[\s\p{N}\p{P}\u00ad\u0640\u200d]/gu, '');
   const faulty = rows.filter(([key, text, footnotes = '']) => {
     const shown = verseTranslation(pack, parseVerseKey(key));
     if (!shown.available) return false;
