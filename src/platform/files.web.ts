@@ -79,5 +79,6 @@ export const files: FilesPort = {
     const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;
   },
-  exclusively: async (name, task) => navigator.locks.request(name, task),
+  // A page without HTTPS has no locks, and no files either: the task then fails as it should, with a message.
+  exclusively: async (name, task) => navigator.locks?.request(name, task) ?? task(),
 };

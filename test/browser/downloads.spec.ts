@@ -50,6 +50,17 @@ test('a translation chosen offline arrives with the network', async ({ page, con
   await expect(choice(page, 'Français')).toContainText('Downloaded');
 });
 
+test('first run with no catalog finishes, and its translation comes once the backend answers', async ({ page }) => {
+  await page.route(CONTENT, (route) => route.abort());
+  await page.goto('/');
+  for (const name of ['Continue', 'Continue', 'Start reading']) await button(page, name).click();
+  await page.goto('/1/2');
+  await expect(page.getByText('The download failed.')).toBeVisible();
+  await page.unroute(CONTENT);
+  await button(page, 'Retry').click();
+  await expect(verseRow(page, '1:2')).toContainText(await verseText(page, PACK));
+});
+
 test('two tabs that download the same pack both end with it', async ({ page, context }) => {
   const tabs = [page, await context.newPage()];
   await Promise.all(tabs.map((tab) => openApp(tab, '/1/2', { translationIds: ['en-saheeh'] })));

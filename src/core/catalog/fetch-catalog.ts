@@ -17,7 +17,10 @@ async function readCatalog(response: NetworkResponse): Promise<Catalog> {
     chunks.push(bytes);
   }
   try {
-    return parseCatalog(JSON.parse(new TextDecoder().decode(joinBytes(chunks))));
+    const json = JSON.parse(new TextDecoder().decode(joinBytes(chunks)));
+    const catalog = parseCatalog(json);
+    if (catalog.packs.length === 0 && json.packs.length > 0) throw new Error('None of its packs can be read');
+    return catalog;
   } catch (cause) {
     throw new DownloadError('damaged', cause);
   }

@@ -88,7 +88,10 @@ export function createPacks(options: Options): Packs {
 
   async function resume(ref: PackRef): Promise<void> {
     const entry = findPack(catalog.peek(), ref) ?? stateOf(ref)?.entry;
-    if (entry) await download(entry);
+    if (!entry) return;
+    // The catalog may have withdrawn the update that was being fetched.
+    if (stateOf(ref)?.failure && entry.version === stateOf(ref)?.installed?.version) cancel(ref);
+    await download(entry);
   }
 
   function cancel(ref: PackRef): void {

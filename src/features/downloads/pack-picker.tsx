@@ -100,7 +100,7 @@ export function PackPicker({ kind, hint, reassurance, inline, ...choosing }: Pac
       <Text color="inkSoft" style={styles.note}>
         {note}
       </Text>
-    ) : null;
+    ) : undefined;
   const draw = (item: Item) =>
     typeof item === 'string' ? <Section title={item} /> : <PackChoice entry={item} {...choosing} />;
 

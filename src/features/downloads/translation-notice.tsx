@@ -6,7 +6,7 @@ import { Button } from '../../ui/button';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { makeStyles } from '../../ui/theme';
-import { column, space } from '../../ui/tokens';
+import { column } from '../../ui/tokens';
 import { joinFacts } from '../common/names';
 import { useNavigate } from '../common/routes';
 import { useServices, useSettings } from '../common/services';

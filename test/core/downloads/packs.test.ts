@@ -117,6 +117,16 @@ test('the old version is read until the new one is verified, and then goes', asy
   expect([...files.contents.keys()]).toEqual([packFile(second.entry)]);
 });
 
+test('a failed update that the catalog has withdrawn is dropped on retrying', async () => {
+  const { packs, catalog, stateOf } = await started();
+  await packs.download(entry);
+  await packs.download({ ...entry, version: 3 });
+  expect(stateOf(entry)).toMatchObject({ status: 'unavailable', installed: entry });
+  await catalog.load();
+  await packs.resume(entry);
+  expect(stateOf(entry)!.status).toBe('ready');
+});
+
 test('the old version is kept when the new one cannot be recorded', async () => {
   const { packs, files, ports } = await started();
   await packs.download(entry);

@@ -65,7 +65,8 @@ test('a newer version is offered, not forced', async () => {
 test('credits name everyone, and link only to web pages', async () => {
   await open();
   await press(/Credits/);
-  for (const text of ['A Translator', 'A Publisher', '1.0.4', /Keep this notice/, 'Not for commercial use']) {
+  expect(screen.getAllByText(/A Translator/)).toHaveLength(2);
+  for (const text of ['A Publisher', '1.0.4', /Keep this notice/, 'Not for commercial use']) {
     expect(screen.getByText(text)).toBeVisible();
   }
   expect(screen.queryByText(/alert/)).toBeNull();

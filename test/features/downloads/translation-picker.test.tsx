@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { TranslationPicker } from '../../../src/features/downloads/translation-picker';
 import { fakeDevice } from '../../fakes/device';
 import { fakeNetwork } from '../../fakes/network';
@@ -60,10 +60,10 @@ test.each([
 
 test('downloads what is chosen, and a third choice replaces the first', async () => {
   const { settings } = await firstRun('en', ['en-GB']);
-  fireEvent.press(await row(/Türkçe/));
-  await row(/Englund.*Downloaded/);
-  fireEvent.press(await row(/Español/));
-  await row(/Primero.*Downloaded/);
+  for (const name of [/Türkçe/, /Español/]) {
+    fireEvent.press(await row(name));
+    await within(await row(name)).findByText('Downloaded');
+  }
   expect(settings.getState().translationIds).toEqual(['tr-one', 'es-one']);
   expect(await row(/English/)).not.toBeChecked();
 });

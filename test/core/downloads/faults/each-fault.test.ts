@@ -78,7 +78,7 @@ describe('a wrong answer', () => {
     },
   );
 
-  test.each(['portal', 'unlabelled-portal'] as const)('a %s is named, and spoils nothing', async (type) => {
+  test.each(['portal', 'unlabelled-portal'] as const)('%s: it is named, and spoils nothing', async (type) => {
     const trial = startTrial(server, pack);
     const state = await trial.download([{ type: 'cut', at: half }, ...always({ type })]);
     expect(state).toMatchObject({ status: 'failed', failure: 'portal' });
@@ -153,6 +153,7 @@ describe('a bad catalog', () => {
     ['is oversized', body(JSON.stringify({ packs: [], padding: 'x'.repeat(MAX_CATALOG_BYTES) })), 'damaged'],
     ['has no end', { type: 'endless' }, 'damaged'],
     ['is half a JSON text', body('{"packs":['), 'damaged'],
+    ['has only unreadable packs', body('{"packs":[{"id":1}]}'), 'damaged'],
     ['has no list of packs', body('{"error":"Try later"}'), 'damaged'],
     ["is a portal's page", { type: 'portal' }, 'portal'],
     ['stalls', { type: 'stall', at: 10 }, 'unreachable'],
