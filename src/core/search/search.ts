@@ -5,14 +5,14 @@ import type { Indexes } from './indexes';
 import { clipQuery, findAtOnce, wantsSound, type Request, type Results } from './results';
 import { inSlices } from './slices';
 import { findSound } from './sound/find-sound';
-import { fold } from './text/fold';
-import { ARABIC_LETTER } from './text/letters';
 
 export const DEBOUNCE_MS = 250;
+/** The work starts half way through the pause, so that little but drawing is left at its end. */
+const HEAD_START_MS = DEBOUNCE_MS / 2;
 
 /** Holds the results of the latest query, and null while it is blank. */
 export interface Search extends ReadableStore<Results | null> {
-  /** Searches once the typing has paused. */
+  /** Gives results once the typing has paused. */
   type(request: Request): void;
   /** Searches now. */
   submit(request: Request): void;
@@ -22,50 +22,63 @@ export interface Search extends ReadableStore<Results | null> {
   start(): () => void;
 }
 
-export function createSearch(indexes: Indexes, clock: ClockPort): Search {
+/** `onComing` hears of results that are waiting for the debounce, and can load what drawing them will need. */
+export function createSearch(indexes: Indexes, clock: ClockPort, onComing?: (results: Results) => void): Search {
   const { setState, ...store } = createStore<Results | null>(() => null);
   let current: Request | undefined;
-  let cancelWait = (): void => {};
+  let wait: { cancels: (() => void)[]; results?: Results } | undefined;
   let turn = 0;
+
+  function show(results: Results): void {
+    if (!wait) return setState(results, true);
+    wait.results = results;
+    onComing?.(results);
+  }
 
   async function run(request: Request): Promise<void> {
     const mine = ++turn;
     const wanted = (): boolean => mine === turn;
     const results = findAtOnce(indexes, request);
-    if (!wantsSound(results)) return setState(results, true);
+    if (!wantsSound(results)) return show(results);
 
     const { index, failed = false } = indexes.sound();
     const soFar = { ...results, pending: results.pending || !failed, failed: results.failed || failed };
-    if (!index) return setState(soFar, true);
+    if (!index) return show(soFar);
     // When the sounds take more than one slice, the rest is shown without them.
-    const cancel = clock.after(0, () => wanted() && setState(soFar, true));
+    const cancel = clock.after(0, () => wanted() && show(soFar));
     const isWords = results.translations.some(({ found }) => found.count > 0);
     const sound = await inSlices(clock, findSound(index, clipQuery(request.query), isWords), wanted);
     cancel();
-    if (sound && wanted()) setState({ ...results, sound }, true);
+    if (sound && wanted()) show({ ...results, sound });
+  }
+
+  function begin(request: Request): void {
+    indexes.forgetFailures();
+    void run((current = request));
   }
 
   function stop(): void {
-    cancelWait();
-    current = undefined;
+    wait?.cancels.forEach((cancel) => cancel());
+    current = wait = undefined;
     turn++;
   }
 
   function submit(request: Request): void {
     stop();
-    if (!request.query.trim()) return setState(null, true);
-    indexes.forgetFailures();
-    void run((current = request));
+    if (request.query.trim()) begin(request);
+    else setState(null, true);
+  }
+
+  function endWait(): void {
+    const results = wait?.results;
+    wait = undefined;
+    if (results) show(results);
   }
 
   function type(request: Request): void {
     if (!request.query.trim()) return submit(request);
     stop();
-    cancelWait = clock.after(DEBOUNCE_MS, () => submit(request));
-    // The pause is time enough to load what the query will need.
-    if (request.scope === 'translation' || request.scope === 'surahs') return;
-    if (ARABIC_LETTER.test(fold(clipQuery(request.query)))) indexes.arabic();
-    else if (wantsSound({ ...request, isReference: /\d/.test(request.query) })) indexes.sound();
+    wait = { cancels: [clock.after(HEAD_START_MS, () => begin(request)), clock.after(DEBOUNCE_MS, endWait)] };
   }
 
   function start(): () => void {

@@ -17,7 +17,7 @@ export type Item = Hit | { kind: 'heading' | 'more'; group: Group };
 
 export const PAGE = 20;
 /** With several groups, each shows only its best few until asked. */
-const FEW = 4;
+export const FEW = 4;
 
 function groupOf<T>(title: Group['title'], { count, first }: Found<T>, toHit: (found: T) => Hit): Group {
   return {

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { Fragment, memo, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import type { Results } from '../../core/search/results';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -12,8 +13,11 @@ import { authorOf, titleOf } from '../downloads/pack-names';
 import { DownloadPrompt } from './download-prompt';
 import { groupsOf, itemsOf, type Group, type Item } from './items';
 import { ArabicRow, PlaceRow, TranslationRow } from './result-rows';
+import { useFirstScreen } from './use-first-screen';
 
 const NO_PAGES = {};
+// On the web any scroll counts as a drag, so going to the top of new results would take the focus from the field.
+const DISMISS = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 function Heading({ group: { title, count } }: { group: Group }): ReactElement {
   const { t } = useTranslation();
@@ -36,6 +40,7 @@ export const ResultList = memo(function ResultList({ results, onRetry }: { resul
   const items = useMemo(() => itemsOf(groups, pages), [groups, pages]);
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [asked]);
 
+  const { first, rest } = useFirstScreen(items, asked);
   const showMore = ({ id }: Group): void => setOpened({ asked, pages: { ...pages, [id]: (pages[id] ?? 0) + 1 } });
   function renderItem({ item }: { item: Item }): ReactElement {
     switch (item.kind) {
@@ -53,6 +58,16 @@ export const ResultList = memo(function ResultList({ results, onRetry }: { resul
   }
 
   const { pending, failed, scope, isReference } = results;
+  const header = (
+    <>
+      {first.map((item, at) => (
+        <Fragment key={at}>
+          {renderItem({ item })}
+          {at + 1 < items.length && <Between leadingItem={item} trailingItem={items[at + 1]} />}
+        </Fragment>
+      ))}
+    </>
+  );
   const footer = (
     <>
       {(pending || failed) && <NotLoaded retry={pending ? undefined : onRetry} />}
@@ -65,14 +80,15 @@ export const ResultList = memo(function ResultList({ results, onRetry }: { resul
   return (
     <FlashList
       ref={list}
-      data={items}
+      data={rest}
+      ListHeaderComponent={header}
       renderItem={renderItem}
       getItemType={({ kind }) => kind}
       ItemSeparatorComponent={Between}
-      ListFooterComponent={footer}
-      onEndReached={() => groups.length === 1 && items[items.length - 1].kind === 'more' && showMore(groups[0])}
+      ListFooterComponent={first.length + rest.length === items.length ? footer : null}
+      onEndReached={() => groups.length === 1 && rest[rest.length - 1]?.kind === 'more' && showMore(groups[0])}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode={DISMISS}
       maintainVisibleContentPosition={{ disabled: true }}
     />
   );

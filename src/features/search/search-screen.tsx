@@ -61,12 +61,14 @@ export function SearchScreen(): ReactElement {
           }
         />
       </View>
-      <Chips
-        label={t('search.scope')}
-        options={SCOPES.map((value) => ({ value, label: t(`search.scopes.${value}`) }))}
-        value={scope}
-        onChange={choose}
-      />
+      <View style={styles.scopes}>
+        <Chips
+          label={t('search.scope')}
+          options={SCOPES.map((value) => ({ value, label: t(`search.scopes.${value}`) }))}
+          value={scope}
+          onChange={choose}
+        />
+      </View>
       {reload && <NotLoaded retry={reload} />}
       {!reload && (results ? <ResultList results={results} onRetry={again} /> : <Suggestions onPick={type} />)}
     </Screen>
@@ -75,5 +77,6 @@ export function SearchScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   count: { flexShrink: 1, paddingHorizontal: space.md },
+  scopes: { paddingVertical: space.xs },
   field: { paddingHorizontal: space.lg },
 });

@@ -1,17 +1,25 @@
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PlaceFinder } from '../../core/search/places/find-places';
+import type { Results } from '../../core/search/results';
 import type { Search } from '../../core/search/search';
+import { partOfVerse } from '../../quran/mushaf/part';
 import { createPieces } from '../../quran/pieces';
 import { serviceHook } from '../common/services';
 import { usePiece } from '../common/use-piece';
+import { FEW } from './items';
 
 // The tab and the Reader's search each have their own query, over the same indexes.
-const useLoader = serviceHook(({ bundle, packs, files, clock }) =>
+const useLoader = serviceHook(({ bundle, packs, files, clock, mushaf }) =>
   createPieces(async () => {
     const { createIndexes, createPlaceFinder, createSearch } = await import('../../core/search/engine');
     const indexes = createIndexes({ readPiece: bundle.read, packs, files, clock });
-    return { createPlaceFinder, newSearch: () => createSearch(indexes, clock) };
+    // Only a head start: each row asks for its own piece again.
+    const loadOutlines = ({ arabic, sound }: Results): void =>
+      [arabic, sound]
+        .flatMap((found) => found.first(FEW))
+        .forEach(({ key }) => mushaf.load(partOfVerse(key)).catch(() => {}));
+    return { createPlaceFinder, newSearch: () => createSearch(indexes, clock, loadOutlines) };
   }),
 );
 

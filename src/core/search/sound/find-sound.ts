@@ -53,7 +53,7 @@ function hitOf({ sounds, verseStarts }: SoundIndex, verse: number, { start, end 
 
 function toleranceFor(query: string, sounds: number, onlyClose: boolean): number {
   const beyondFewest = sounds - FEWEST_SOUNDS;
-  if (onlyClose) return Math.floor(COST.slight + beyondFewest / 2);
+  if (onlyClose) return Math.floor(beyondFewest / 2);
   // However short, a few words may hold a slip of the finger.
   const oneSlip = query.includes(' ') && query.length >= 10 ? COST.wrong + COST.likely : 0;
   return Math.max(oneSlip, Math.floor(COST.likely + beyondFewest * 1.6));

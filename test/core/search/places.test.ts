@@ -1,0 +1,127 @@
+import fc from 'fast-check';
+import { findEnglishPlaces as find } from '../../../dev/inspect/bundled-search';
+import { createPlaceFinder } from '../../../src/core/search/places/find-places';
+import { LANGUAGES } from '../../../src/i18n/languages';
+import { SURAHS } from '../../../src/quran/surahs';
+import { allVerses, parseVerseKey } from '../../../src/quran/verse-key';
+
+const surahsFor = (query) => find(query).surahs.map(({ number }) => number);
+
+test('every verse is found by its key, and jumps only when no digit could extend it', () => {
+  const wrong = allVerses().filter((key) => {
+    const { places, jump } = find(key);
+    return places.length !== 1 || places[0].key !== key || !jump !== !!parseVerseKey(`${key}0`);
+  });
+  expect(wrong).toEqual([]);
+});
+
+test.each([
+  '2 255',
+  '2.255',
+  ' 2 : 255 ',
+  '[2:255]',
+  'Q2:255',
+  'Quran 2:255',
+  '2:255-257',
+  '2:255–7',
+  '٢:٢٥٥',
+  '۲:۲۵۵',
+  '२:२५५',
+  '೨:೨೫೫',
+  '๒:๒๕๕',
+  '２：２５５',
+  '\u20682:255\u2069',
+  'baqarah 255',
+  'Bakara 255',
+  '(Al-Baqarah 2:255)',
+  'surah 2 verse 255',
+  'البقرة ٢٥٥',
+  'The Cow 255',
+])('%j jumps to 2:255', (query) => {
+  expect(find(query).jump?.key).toBe('2:255');
+});
+
+test.each([
+  ['juz 30', 'juz', '78:1', true],
+  ['juz 3', 'juz', '2:253', false],
+  ['para30', 'juz', '78:1', true],
+  ['hizb 5', 'hizb', '2:253', false],
+  ['page 50', 'page', '3:1', false],
+  ['صفحة ٦٠٤', 'page', '112:1', true],
+  ['2:25-26', 'verse', '2:25', true],
+  ['Ayat al-Kursi', 'verse', '2:255', false],
+  ['ayetel kürsi', 'verse', '2:255', false],
+  ['آية الكرسي', 'verse', '2:255', false],
+])('%s is a %s at %s', (query, unit, key, jumps) => {
+  const { places, jump } = find(query);
+  expect(places).toMatchObject([{ unit, key }]);
+  expect(!!jump).toBe(jumps);
+});
+
+test.each(['0:0', '1:8', '115:1', '2:255-300', 'juz 31', 'page 605', 'hizb 0', 'baqarah 287', 'surah 115', '1:2:3:4'])(
+  '%s is a reference to nothing',
+  (query) => {
+    expect(find(query)).toEqual({ places: [], surahs: [], isReference: true });
+  },
+);
+
+test('a bare number is each thing that it may count', () => {
+  const { places, surahs, jump } = find('40');
+  expect([...surahs, ...places].map(({ unit }) => unit)).toEqual(['surah', 'hizb', 'page']);
+  expect(jump).toBeUndefined();
+});
+
+test('a number before a word is text', () => {
+  expect(find('7 cows')).toEqual({ places: [], surahs: [], isReference: false });
+});
+
+test.each([
+  [36, ['Yaseen', 'ya sin', 'Yâsîn suresi', 'Ясин', 'یٰسین', 'यासीन']],
+  [2, ['baqara', 'Bakara', 'The Cow', 'cow', 'albaqarah', 'Suratul Baqarah', 'baq', 'سورہ بقرہ', 'baqraah']],
+  [55, ['al-rahman', 'Rehman', 'the beneficent']],
+  [42, ['Ach-Choura', 'shura']],
+  [26, ["Ash-Shu'ara", 'Şuarâ']],
+  [17, ['Bani Israil', 'isra']],
+  [67, ['Tabarak', 'Mülk']],
+])('surah %i is found however it is spelt', (surah, names) => {
+  expect(names.map((name) => [name, surahsFor(name)[0]])).toEqual(names.map((name) => [name, surah]));
+});
+
+test.each(['patience', 'paradise', 'forgiveness', 'x', 'the'])('%s is no surah', (word) => {
+  expect(surahsFor(word)).toEqual([]);
+});
+
+test.each(LANGUAGES.map((language) => [language.code, language]))(
+  "the %s interface's own names and words are understood",
+  async (_, { load }) => {
+    const { surahs: surahNames, quran } = (await load()).default as any;
+    const findLocal = createPlaceFinder({ surahNames, unitWords: { juz: quran.juz, page: quran.page } });
+    const lost = SURAHS.flatMap(({ id, nameArabic, nameTranslit }) =>
+      [...surahNames[id], nameArabic, nameTranslit].filter(
+        (name) =>
+          !findLocal(name)
+            .surahs.slice(0, 3)
+            .some(({ number }) => number === id),
+      ),
+    );
+    expect(lost).toEqual([]);
+    expect(findLocal(`${quran.juz} 30`).jump?.key).toBe('78:1');
+    expect(findLocal(`604 ${quran.page}`).jump?.key).toBe('112:1');
+    expect(findLocal(`${surahNames[2][0]} 255`).jump?.key).toBe('2:255');
+  },
+);
+
+test('whatever is typed, only verses that exist are offered', () => {
+  const part = fc.oneof(
+    fc.nat(700).map(String),
+    fc.constantFrom(':', ' ', '-', '.', 'juz', 'page', 'surah', 'nur', 'al', '٣', 'constructor'),
+    fc.string({ unit: 'binary', maxLength: 3 }),
+  );
+  fc.assert(
+    fc.property(fc.array(part, { maxLength: 6 }), (parts) => {
+      const { places, surahs } = find(parts.join(''));
+      return [...places, ...surahs].every(({ key }) => parseVerseKey(key) === key);
+    }),
+    { seed: 3, numRuns: 2000 },
+  );
+});
