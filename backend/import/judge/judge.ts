@@ -17,6 +17,8 @@ const EVERY_ROW = range(0, VERSE_COUNT - 1);
 
 /** Sound editions reach 0.31, and verses in no order give about 1.1. */
 const WIDEST_SPREAD = 0.5;
+/** No sound translation in the source list reaches this. */
+const SHIFT_EVIDENCE = 24;
 const MOST_GARBLED = 60;
 const MOST_SUSPECTS = 60;
 /** So many neighbours with the wrong number are a shift, not slips of the pen. */
@@ -24,8 +26,8 @@ const MISNUMBERED_RUN = 3;
 /** In the edition's own deviations. */
 const CUT_SHORT = 7;
 /** A row that suits its verse this badly is held against every other verse. */
-const POOR_FIT = -4;
-const BETTER_ELSEWHERE = 30;
+const POOR_FIT = -2;
+const BETTER_ELSEWHERE = 20;
 
 export interface Verdict {
   /** By verse index. */
@@ -100,7 +102,9 @@ export function judge(sourceRows: readonly Row[], marks: Marks = {}): Verdict {
   }
   const fit: Fit = (row, verse) => (settled.has(row) ? 0 : wordFit(row, verse) + lengths.fit(row, verse));
   refuseFor([
-    ...findShifts(fit).map((shift) => [`Shifted, each holding ${shift.description}`, shift.rows] as const),
+    ...findShifts(fit, SHIFT_EVIDENCE).map(
+      (shift) => [`Shifted, each holding ${shift.description}`, shift.rows] as const,
+    ),
     ...runsOf(misnumbered)
       .filter(({ length }) => length >= MISNUMBERED_RUN)
       .map((run) => ['Numbered as other verses', run] as const),
