@@ -1,28 +1,25 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { pageFrame } from '../../ui/ornaments/compositions';
+import { frameThickness, pageFrame } from '../../ui/ornaments/compositions';
 import { Medallion } from '../../ui/ornaments/medallion';
 import { Ornamented } from '../../ui/ornaments/ornamented';
 import { makeStyles } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
-import { useSize } from '../../ui/use-size';
 
 /** About what the rest of the player needs, so that the artwork yields on a short screen. */
 const CONTROLS_HEIGHT = 590;
 
+export const PLAYER_WIDTH = 520;
+
 export function Artwork(): ReactElement {
-  const styles = useStyles();
-  const [size, onLayout] = useSize();
-  const height = Math.min(Math.max(useWindowDimensions().height - CONTROLS_HEIGHT, 130), 340);
+  const window = useWindowDimensions();
+  const width = Math.min(window.width, PLAYER_WIDTH) - 2 * (space.lg + space.sm);
+  const height = Math.min(Math.max(window.height - CONTROLS_HEIGHT, 130), 340);
   return (
-    <View style={styles.panel}>
-      <View onLayout={onLayout} style={{ height }}>
-        {size && (
-          <Ornamented composition={pageFrame} width={size.width} height={height} color="gilt">
-            <Medallion size={height - size.width / 6 - space.md} color="gilt" />
-          </Ornamented>
-        )}
-      </View>
+    <View style={useStyles().panel}>
+      <Ornamented composition={pageFrame} width={width} height={height} color="gilt">
+        <Medallion size={height - 2 * frameThickness(width) - space.lg} color="gilt" />
+      </Ornamented>
     </View>
   );
 }
@@ -32,7 +29,7 @@ const useStyles = makeStyles(({ colors }) => ({
     marginHorizontal: space.lg,
     padding: space.sm,
     borderRadius: radius.control,
-    overflow: 'hidden',
+    alignItems: 'center',
     backgroundColor: colors.panel,
   },
 }));

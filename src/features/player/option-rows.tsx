@@ -4,66 +4,19 @@ import Moon from 'lucide-react-native/icons/moon';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { SLEEP_MINUTES, sourcesOf, SPEEDS } from '../../core/player/options';
 import { verseOf, type VerseKey } from '../../quran/verse-key';
-import type { IconShape } from '../../ui/icon';
-import { ChoiceRow, Row } from '../../ui/row';
+import { Row } from '../../ui/row';
 import { Divider } from '../../ui/section';
-import { Sheet } from '../../ui/sheet';
 import { joinFacts } from '../common/names';
 import { useServices } from '../common/services';
+import { PickerRow } from './picker-row';
 import { RepeatSheet } from './repeat-sheet';
 import { useSetupRequest } from './setup-request';
 import { useSourceNames } from './source-names';
 import { usePlayer } from './use-player';
-
-interface PickerRowProps<T> {
-  icon: IconShape;
-  label: string;
-  /** Shown in place of the chosen option's label. */
-  detail?: string;
-  options: readonly { value: T; label: string }[];
-  value: T;
-  onChange(value: T): void;
-}
-
-function PickerRow<T>({ icon, label, detail, options, value, onChange }: PickerRowProps<T>): ReactElement {
-  const [open, setOpen] = useState(false);
-
-  function choose(chosen: T): void {
-    setOpen(false);
-    onChange(chosen);
-  }
-
-  return (
-    <>
-      <Divider />
-      <Row
-        icon={icon}
-        label={label}
-        detail={detail ?? options.find((option) => option.value === value)?.label}
-        chevron
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <Sheet title={label} onClose={() => setOpen(false)}>
-          <View role="radiogroup" aria-label={label}>
-            {options.map((option) => (
-              <ChoiceRow
-                key={option.label}
-                label={option.label}
-                chosen={option.value === value}
-                onPress={() => choose(option.value)}
-              />
-            ))}
-          </View>
-        </Sheet>
-      )}
-    </>
-  );
-}
+import { countText } from './use-step-caption';
 
 function SleepRow(): ReactElement {
   const { t } = useTranslation();
@@ -86,8 +39,9 @@ function SleepRow(): ReactElement {
   );
 }
 
-function RepeatRow({ verse }: { verse: VerseKey }): ReactElement {
+function RepeatRow(): ReactElement {
   const { t } = useTranslation();
+  const { player } = useServices();
   const { repeat, pause } = usePlayer(({ options }) => options);
   const [openAt, setOpenAt] = useState<VerseKey>();
 
@@ -95,25 +49,23 @@ function RepeatRow({ verse }: { verse: VerseKey }): ReactElement {
     repeat.mode === 'range'
       ? t('player.verseRange', { first: verseOf(repeat.from), last: verseOf(repeat.to) })
       : t(`player.repeats.${repeat.mode}`);
-  const times =
-    repeat.mode !== 'off' &&
-    (repeat.count === 'forever' ? t('player.forever') : t('player.times', { number: repeat.count }));
+  const repeated = repeat.mode === 'off' ? what : t('player.repeated', { what, number: countText(repeat.count) });
   return (
     <>
       <Divider />
       <Row
         icon={RepeatIcon}
         label={t('player.repeat')}
-        detail={joinFacts(t, what, times, pause > 0 && t('player.pauseAfter'))}
+        detail={joinFacts(t, repeated, pause > 0 && t('player.pauseAfter'))}
         chevron
-        onPress={() => setOpenAt(verse)}
+        onPress={() => setOpenAt(player.getState().step?.verse)}
       />
       {openAt && <RepeatSheet verse={openAt} onClose={() => setOpenAt(undefined)} />}
     </>
   );
 }
 
-export function OptionRows({ verse }: { verse: VerseKey }): ReactElement {
+export function OptionRows(): ReactElement {
   const { t } = useTranslation();
   const { player } = useServices();
   const setup = useSetupRequest();
@@ -133,7 +85,7 @@ export function OptionRows({ verse }: { verse: VerseKey }): ReactElement {
         chevron
         onPress={setup.open}
       />
-      <RepeatRow verse={verse} />
+      <RepeatRow />
       <SleepRow />
       <PickerRow icon={Gauge} label={t('player.speed')} options={speeds} value={speed} onChange={player.setSpeed} />
     </>

@@ -6,16 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasVerse } from '../../catalog/audio-source';
 import { sourcesOf } from '../../core/player/options';
-import type { VerseKey } from '../../quran/verse-key';
 import { IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
-import { useNames } from '../common/names';
+import { joinFacts, useNames } from '../common/names';
 import { useNavigate, useOpenVerse } from '../common/routes';
 import { Screen } from '../common/screen';
 import { useServices } from '../common/services';
-import { Artwork } from './artwork';
+import { Artwork, PLAYER_WIDTH } from './artwork';
 import { OptionRows } from './option-rows';
 import { PlayButton } from './play-button';
 import { PlayerFailure } from './player-failure';
@@ -24,25 +23,25 @@ import { useSourceNames } from './source-names';
 import { usePlayer } from './use-player';
 import { useStepCaption } from './use-step-caption';
 
-function NowPlaying({ verse }: { verse: VerseKey }): ReactElement {
+function NowPlaying(): ReactElement | null {
   const { t } = useTranslation();
   const { reference } = useNames();
   const { short } = useSourceNames();
   const caption = useStepCaption();
-  const leftOut = usePlayer(
-    ({ options, failure }) => !failure && sourcesOf(options.voices).find((source) => !hasVerse(source, verse)),
-  );
+  const { step, options, failure } = usePlayer((state) => state);
+  if (!step) return null;
+  const leftOut = !failure && sourcesOf(options.voices).find((source) => !hasVerse(source, step.verse));
   return (
     <View style={styles.titles}>
       <Text role="heading" aria-level={2} variant="display" centered>
-        {reference(verse)}
+        {reference(step.verse)}
       </Text>
       <Text color="inkSoft" centered>
         {caption}
       </Text>
       {leftOut && (
         <Text variant="caption" color="accent" centered>
-          {t('player.leftOut', { name: short(leftOut) })}
+          {joinFacts(t, short(leftOut), t('player.lacks'))}
         </Text>
       )}
     </View>
@@ -54,14 +53,20 @@ export function PlayerScreen(): ReactElement {
   const { player } = useServices();
   const { goBack } = useNavigate();
   const openVerse = useOpenVerse();
-  const verse = usePlayer(({ step }) => step?.verse);
-  const readButton = verse && <IconButton icon={BookOpen} label={t('player.read')} onPress={() => openVerse(verse)} />;
+  const active = usePlayer(({ status }) => status !== 'idle');
+
+  function read(): void {
+    const { step } = player.getState();
+    if (step) openVerse(step.verse);
+  }
+
+  const readButton = active && <IconButton icon={BookOpen} label={t('player.read')} onPress={read} />;
   return (
     <Screen title={t('player.title')} actions={readButton} scroll>
-      {verse ? (
+      {active ? (
         <View testID="full-player" style={styles.player}>
           <Artwork />
-          <NowPlaying verse={verse} />
+          <NowPlaying />
           <PlayerFailure />
           <SeekBar />
           <View style={styles.controls}>
@@ -83,7 +88,7 @@ export function PlayerScreen(): ReactElement {
               style={styles.skip}
             />
           </View>
-          <OptionRows verse={verse} />
+          <OptionRows />
         </View>
       ) : (
         <EmptyState title={t('player.ended')} action={{ label: t('errors.backToReading'), onPress: goBack }} />
@@ -93,7 +98,7 @@ export function PlayerScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  player: { width: '100%', maxWidth: 520, alignSelf: 'center' },
+  player: { width: '100%', maxWidth: PLAYER_WIDTH, alignSelf: 'center' },
   titles: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.xs },
   controls: {
     flexDirection: 'row',

@@ -100,7 +100,7 @@ export function RepeatSheet({ verse, onClose }: { verse: VerseKey; onClose(): vo
           value={count}
           min={1}
           max={FOREVER}
-          valueLabel={count === FOREVER ? t('player.forever') : undefined}
+          valueLabel={count === FOREVER ? t('player.forever') : t('player.times', { number: count })}
           onChange={(value) => change({ count: value })}
         />
       )}

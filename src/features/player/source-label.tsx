@@ -5,7 +5,7 @@ import { recordedVerses } from '../../core/audio-files/sizes';
 import { without } from '../../core/audio-files/verse-set';
 import type { VerseKey } from '../../quran/verse-key';
 import { Text } from '../../ui/text';
-import { joinFacts, useNames } from '../common/names';
+import { joinFacts } from '../common/names';
 import { useFormatBytes } from '../downloads/use-format-bytes';
 import { useSourceNames } from './source-names';
 import { useAudioDownload } from './use-audio-sources';
@@ -13,7 +13,6 @@ import { useAudioDownload } from './use-audio-sources';
 /** A source's name, how much of it is on the device, and whether it lacks `verse`. */
 export function SourceLabel({ source, verse }: { source: AudioSource; verse?: VerseKey }): ReactElement {
   const { t } = useTranslation();
-  const { reference } = useNames();
   const formatBytes = useFormatBytes();
   const name = useSourceNames().short(source);
   const download = useAudioDownload(source);
@@ -38,7 +37,7 @@ export function SourceLabel({ source, verse }: { source: AudioSource; verse?: Ve
       ))}
       {verse && !hasVerse(source, verse) && (
         <Text variant="caption" color="accent">
-          {t('player.lacks', { verse: reference(verse) })}
+          {t('player.lacks')}
         </Text>
       )}
     </>
