@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sortEntries, type Entry } from '../../core/records/entry';
 import { onePerVerse } from '../../core/records/favourites';
-import { Divider } from '../../ui/section';
 import { useOpenVerse } from '../common/routes';
 import { useServices } from '../common/services';
 import { EmptyList } from './empty-list';
+import { EntryList } from './entry-list';
 import { ListHeader, type Ordering } from './list-header';
 import { RecordRow } from './record-row';
 import { useLoaded, whole } from './use-loaded';
@@ -42,16 +41,6 @@ export function FavouriteList({ order, onOrder }: Ordering): ReactElement {
       />
     );
   }
-  return (
-    <FlashList
-      data={sorted}
-      keyExtractor={({ key }) => key}
-      renderItem={({ item }) => <FavouriteRow entry={item} />}
-      ListHeaderComponent={
-        <ListHeader count={t('library.favouriteCount', { count: sorted.length })} {...{ order, onOrder }} />
-      }
-      ItemSeparatorComponent={Divider}
-      maintainVisibleContentPosition={{ disabled: true }}
-    />
-  );
+  const header = <ListHeader count={t('library.favouriteCount', { count: sorted.length })} {...{ order, onOrder }} />;
+  return <EntryList entries={sorted} row={FavouriteRow} header={header} />;
 }

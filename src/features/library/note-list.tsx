@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +15,7 @@ import { space } from '../../ui/tokens';
 import { useNavigate } from '../common/routes';
 import { useServices } from '../common/services';
 import { EmptyList } from './empty-list';
+import { EntryList } from './entry-list';
 import { ListHeader, type Ordering } from './list-header';
 import { BodyPreview, NotePreview } from './note-preview';
 import { RecordRow } from './record-row';
@@ -105,19 +105,8 @@ export function NoteList({ order, onOrder }: Ordering): ReactElement {
       {!query && drafts.map((draft) => <DraftRow key={draft.id} draft={draft} />)}
     </>
   );
-  const noMatch = query && matches.length === 0 ? <EmptyState title={t('library.noMatch')} /> : null;
-  return (
-    <FlashList
-      data={matches}
-      keyExtractor={({ key }) => key}
-      renderItem={({ item }) => <NoteRow entry={item} />}
-      ListHeaderComponent={header}
-      ListFooterComponent={isDone ? noMatch : <Spinner />}
-      ItemSeparatorComponent={Divider}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-    />
-  );
+  const noMatch = query && matches.length === 0 ? <EmptyState title={t('library.noMatch')} /> : undefined;
+  return <EntryList entries={matches} row={NoteRow} header={header} footer={isDone ? noMatch : <Spinner />} />;
 }
 
 const styles = StyleSheet.create({ filter: { paddingHorizontal: space.lg, paddingTop: space.md } });

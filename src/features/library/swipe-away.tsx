@@ -38,7 +38,7 @@ export function SwipeAway({ onSwiped, children }: { onSwiped(): Promise<void>; c
     const slide = { toValue, duration: reduceMotion ? 0 : 150, useNativeDriver: Platform.OS !== 'web' };
     await new Promise((resolve) => Animated.timing(offset, slide).start(resolve));
     if (toValue !== 0) await onSwiped();
-    // The list reuses this row for another record, and a record that could not be deleted comes back.
+    // A record that could not be deleted comes back.
     offset.setValue(0);
     setSwiping(false);
   }

@@ -7,13 +7,13 @@ import { useServices } from '../common/services';
 export function useNote(key: string): NoteReading | undefined {
   const { notes } = useServices().records;
   const { entries } = useStore(notes);
-  const [last, setLast] = useState<{ key: string; reading: NoteReading }>();
+  const [reading, setReading] = useState<NoteReading>();
   useEffect(() => {
     let isWanted = true;
-    void notes.read([key]).then(([reading]) => isWanted && setLast({ key, reading }));
+    void notes.read([key]).then(([read]) => isWanted && setReading(read));
     return () => {
       isWanted = false;
     };
   }, [notes, key, entries]);
-  return last?.key === key ? last.reading : undefined;
+  return reading;
 }
