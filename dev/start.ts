@@ -15,8 +15,9 @@ import { chooseContent, mirrorFolder } from './content';
 async function startBackend(host: string): Promise<string> {
   const { contentDir, port } = readSettings(process.env);
   const content = chooseContent(contentDir, mirrorFolder());
-  console.log(`Serving ${content.description}.`);
+  console.log('Preparing the content. The first time, that can take a minute.');
   const server = createServer({ contentDir: await content.prepare() });
+  console.log(`\nServing ${content.description}.\n`);
   const freePort = await getPort({ host, port });
   await server.listen({ host, port: freePort });
   return `http://localhost:${freePort}`;
