@@ -3,6 +3,7 @@ const DAMAGE: [name: string, pattern: RegExp][] = [
     'Markup',
     /<\/[a-z]+\d?>|<(?:br|hr|p|b|i|u)\s*\/?>|<[a-z]+\d? [\w-]+=|&(?:[a-z]{2,8}|#\d+|#x[\da-f]+);|\\u[\da-f]{4}|_x000d_/i,
   ],
+  ['Letters lost to a cut HTML entity', /[#?]\d{3,5};|[^\d\s:(.,/-]\d{4};/],
   ['Control codes', /[\x01-\x08\x0e-\x19\x1b-\x1f]/],
   ['A spreadsheet’s error', /^\s*(?:#\S+|Err:\d+)\s*$/],
 ];

@@ -42,6 +42,10 @@ describe('an edition is refused', () => {
     expect(() => judge([...rowsOf(ENGLISH), { line: 9, key, text: 'x' }])).toThrow(message);
   });
 
+  test('for the cut HTML entities in the Bengali', () => {
+    expect(() => judge(rowsOf(quranJsonVerses('bn')))).toThrow(/cut HTML entity: 2:230, 3:97/);
+  });
+
   test('for letters garbled by a wrong encoding', () => {
     const rows = rowsOf(quranJsonVerses('ru'));
     const garbled = (garble: (text: string) => string) => () =>

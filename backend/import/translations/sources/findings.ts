@@ -6,7 +6,13 @@ import type { Marks } from '../../judge/marks';
  */
 export const FINDINGS: Readonly<Record<string, Marks>> = {
   'bg-qul': { withhold: '20:118 23:21 46:17 56:40' }, // Merged; two cut short; holds 56:14.
-  'bn-muhiuddin': { withhold: '2:71 2:140 3:155 6:152' }, // Cut short.
+  'bn-muhiuddin': {
+    // Four are cut short. The rest have lost letters to cut HTML entities.
+    withhold: `2:71 2:140 3:155 6:152
+      2:230 3:97 3:125 5:9 5:64 6:83 6:151 9:28 9:86 10:83 11:40 12:76 13:4 16:5 16:7 16:44 17:59 17:111 18:95 20:59
+      20:96 22:3 22:41 23:68 23:71 23:88 24:55 24:60 26:211 27:19 27:64 28:40 28:46 28:71 30:18 40:3 46:15 47:4 51:34
+      52:48 59:23 65:6 82:19`,
+  },
   'bs-rwwad': { withhold: '5:104' }, // Holds 2:170.
   'ceb-rwwad': { withhold: '18:107 39:26' }, // Hold 18:108 and 39:25.
   'ckb-bamoki': { withhold: '3:2 3:87 7:19 20:8 11:31 16:56 43:88' }, // Hold 3:3, 3:88, 2:35, 27:26; two cut; merged.
