@@ -8,6 +8,7 @@ import { hasVerse } from '../../catalog/audio-source';
 import { sourcesOf } from '../../core/player/options';
 import { IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import type { IconShape } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 import { joinFacts, useNames } from '../common/names';
@@ -60,6 +61,9 @@ export function PlayerScreen(): ReactElement {
     if (step) openVerse(step.verse);
   }
 
+  const skipButton = (to: 'previous' | 'next', icon: IconShape): ReactElement => (
+    <IconButton icon={icon} size={28} directional label={t(`player.${to}`)} onPress={player[to]} style={styles.skip} />
+  );
   const readButton = active && <IconButton icon={BookOpen} label={t('player.read')} onPress={read} />;
   return (
     <Screen title={t('player.title')} actions={readButton} scroll>
@@ -70,23 +74,9 @@ export function PlayerScreen(): ReactElement {
           <PlayerFailure />
           <SeekBar />
           <View style={styles.controls}>
-            <IconButton
-              icon={SkipBack}
-              size={28}
-              directional
-              label={t('player.previous')}
-              onPress={player.previous}
-              style={styles.skip}
-            />
+            {skipButton('previous', SkipBack)}
             <PlayButton size={68} />
-            <IconButton
-              icon={SkipForward}
-              size={28}
-              directional
-              label={t('player.next')}
-              onPress={player.next}
-              style={styles.skip}
-            />
+            {skipButton('next', SkipForward)}
           </View>
           <OptionRows />
         </View>
