@@ -47,8 +47,10 @@ test('one group scrolls to its end, and several open a page at a time', async ({
   }).toPass({ intervals: [50] });
 
   await page.getByRole('searchbox').fill('joseph');
-  await expect(page.getByRole('heading', { name: 'Surahs (1)' })).toBeInViewport();
+  await expect(page.getByTestId('result-6:84')).toBeInViewport();
   await expect(page.getByRole('searchbox')).toBeFocused();
+  await page.getByRole('radio', { name: 'All' }).click();
+  await expect(page.getByRole('heading', { name: 'Surahs (1)' })).toBeInViewport();
   await expect(page.getByTestId('result-12:10')).toHaveCount(0);
   await button(page, 'Show more').first().click();
   await expect(page.getByTestId('result-12:10')).toBeVisible();

@@ -7,7 +7,7 @@ export const SPELLINGS: Record<string, string> = {
   a: 'a', e: 'a/i', ee: 'i/a', i: 'i', y: 'i', o: 'au', oo: 'u/a', u: 'u', w: 'u', v: 'u',
   b: 'b', p: 'bf', f: 'f', ph: 'f', m: 'm/n', n: 'n/m', ng: 'n', l: 'l', r: 'r',
   t: 'tṭ', th: 'ṯṭ/ḏẓt', ts: 'ṯ', d: 'dḍ/ḏẓ', dh: 'ḏḍẓ/d', dz: 'ḏẓ/zjḍ', z: 'zḏẓ/ḍ', zh: 'ẓ/ḏzj',
-  s: 'sṣṯ/š', sh: 'šṣ/s', sy: 'š/s', ch: 'š/ḫ', j: 'j/izḏẓ', dj: 'j', c: 'j/kqsṣ',
+  s: 'sṣṯ/š', sh: 'šṣ/s', sy: 'š/sṣ', ch: 'š/ḫ', j: 'j/izḏẓ', dj: 'j', c: 'j/kqsṣ',
   h: 'hḫ', kh: 'ḫ/qkh', x: 'ḫ/šh', k: 'kq/ḫ', q: 'q/k', g: 'ġ/jq', gh: 'ġ/q',
   // Digits stand for letters in chat.
   5: 'ḫ', 6: 'ṭ', 7: 'h', 9: 'qṣ',
