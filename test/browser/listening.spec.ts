@@ -97,6 +97,7 @@ for (const [uiLanguage, player] of [
     await request;
     await button(page, player.pause).click();
     await openFullPlayer(page);
+    await expect(page.getByRole('slider')).not.toHaveAttribute('max', '0');
     await check();
     await button(page, new RegExp(`^${player.repeat}`)).click();
     await choose(page, player.repeats.range);
