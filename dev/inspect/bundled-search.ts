@@ -6,7 +6,7 @@ import { createIndexes } from '../../src/core/search/indexes';
 import { createPlaceFinder, type PlaceFinder } from '../../src/core/search/places/find-places';
 import type { Results, Scope } from '../../src/core/search/results';
 import { createSearch } from '../../src/core/search/search';
-import english from '../../src/i18n/surahs/en.json';
+import { surahs as english } from '../../src/i18n/locales/en.json';
 import { readGeneratedPiece } from '../../tools/step';
 
 export type Ask = (query: string, scope?: Scope) => Promise<Results>;

@@ -33,9 +33,9 @@ const language = (
 });
 
 export const LANGUAGES: readonly Language[] = [
-  language('en', 'English', 'English', () => import('./locales/en')),
-  language('ar', 'العربية', 'Arabic', () => import('./locales/ar'), ARABIC),
-  language('kn', 'ಕನ್ನಡ', 'Kannada', () => import('./locales/kn'), TALL),
+  language('en', 'English', 'English', () => import('./locales/en.json')),
+  language('ar', 'العربية', 'Arabic', () => import('./locales/ar.json'), ARABIC),
+  language('kn', 'ಕನ್ನಡ', 'Kannada', () => import('./locales/kn.json'), TALL),
 ];
 
 /** Codes that devices still report for a language, and languages whose readers know another of ours. */

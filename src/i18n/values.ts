@@ -10,5 +10,5 @@ const [ISOLATE, END_ISOLATE] = ['\u2068', '\u2069'];
 export function inSentence(value: string, { zero, direction }: Language): string {
   const digit = (latin: string): string => String.fromCharCode((zero ?? '0').charCodeAt(0) + Number(latin));
   const text = NUMERIC.test(value) ? value.replace(/\d/g, digit) : value;
-  return direction === 'rtl' ? ISOLATE + text + END_ISOLATE : text;
+  return direction === 'rtl' && !text.startsWith(ISOLATE) ? ISOLATE + text + END_ISOLATE : text;
 }

@@ -1,6 +1,6 @@
 import { expect, test, type Locator } from '@playwright/test';
 import { tajweedColors } from '../../src/features/pronunciation/tajweed-colors';
-import kn from '../../src/i18n/locales/kn/pronunciation.json';
+import kn from '../../src/i18n/locales/kn.json';
 import { expectAccessible, expectNothingCutOff } from './support/access';
 import { button, mushafPage, openApp, verseRow } from './support/app';
 
@@ -41,9 +41,9 @@ test('a mushaf page on which a juz starts is coloured to its last line, in the d
 test('the legend, the scripts and the key fit a small phone in Kannada', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openApp(page, '/settings', { uiLanguage: 'kn', tajweed: true });
-  await expect(page.getByText(kn.rules.hold6, { exact: true })).toBeVisible();
+  await expect(page.getByText(kn.pronunciation.rules.hold6, { exact: true })).toBeVisible();
   await expectNothingCutOff(page);
-  for (const name of [kn.script, kn.key]) {
+  for (const name of [kn.pronunciation.script, kn.pronunciation.key]) {
     await button(page, new RegExp(`^${name}`)).click();
     await expect(page.getByRole('dialog')).toBeVisible();
     await expectNothingCutOff(page);

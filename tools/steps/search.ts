@@ -1,7 +1,7 @@
 import { ARABIC_PIECE } from '../../src/core/search/arabic/arabic-index';
 import { packSoundIndex, SOUND_PIECE } from '../../src/core/search/sound/sound-index';
 import { packWordIndex } from '../../src/core/search/text/word-index';
-import englishNames from '../../src/i18n/surahs/en.json';
+import { surahs as englishNames } from '../../src/i18n/locales/en.json';
 import { buildArabicIndex } from '../search/arabic-index';
 import { buildSoundIndex } from '../search/sound-index';
 import { readSourceText } from '../source/text';

@@ -1,8 +1,8 @@
-import type en from '../../i18n/locales/en/pronunciation.json';
+import type en from '../../i18n/locales/en.json';
 import type { Consonant } from '../../quran/pronunciation/phonemes';
 
 /** The string that says how each consonant is made, and the Arabic letter that the string compares it with. */
-export const ARTICULATION: Record<Consonant, readonly [how: keyof typeof en.sounds, like?: string]> = {
+export const ARTICULATION: Record<Consonant, readonly [how: keyof typeof en.pronunciation.sounds, like?: string]> = {
   ʾ: ['hamza'],
   b: ['b'],
   t: ['t'],

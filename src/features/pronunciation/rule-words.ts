@@ -1,8 +1,8 @@
-import type en from '../../i18n/locales/en/pronunciation.json';
+import type en from '../../i18n/locales/en.json';
 import type { TajweedRule } from '../../quran/pronunciation/recited-word';
 
 /** Each rule's Arabic name in notation, for any script to write, and the string that says what to do. */
-export const RULE_WORDS: Record<TajweedRule, readonly [name: string, advice: keyof typeof en.rules]> = {
+export const RULE_WORDS: Record<TajweedRule, readonly [name: string, advice: keyof typeof en.pronunciation.rules]> = {
   hamzat_wasl: ['hamzatul-waṣl', 'wasl'],
   lam_shamsiyyah: ['lām šamsiyyah', 'merged'],
   silent: ['ḥarf zāʾid', 'silent'],

@@ -1,1 +1,5 @@
-export const stringsOf = (language: string) => require(`../../../src/i18n/locales/${language}`).default;
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+export const stringsOf = (language: string) =>
+  JSON.parse(readFileSync(join(__dirname, `../../../src/i18n/locales/${language}.json`), 'utf8'));

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { packFile } from '../../../../src/core/downloads/pack-files';
-import messages from '../../../../src/i18n/locales/en/downloads.json';
+import messages from '../../../../src/i18n/locales/en.json';
 import { sampleTranslation, specificationOnly } from '../../../fakes/site';
 import { startFaultyServer, type Fault, type FaultyServer } from './faulty-server';
 import { startTrial } from './trial';
@@ -54,7 +54,7 @@ test('under 500 schedules of faults, a download ends ready and identical, or fai
 
       if (state.status !== 'ready') {
         expect(['failed', 'unavailable']).toContain(state.status);
-        expect(messages.failure).toHaveProperty(state.failure!);
+        expect(messages.downloads.failure).toHaveProperty(state.failure!);
         expect(trial.phone.files.contents.has(packFile(pack.entry))).toBe(false);
         expect(state.installed).toEqual(isUpdate ? old.entry : undefined);
         expect(trial.holds(old)).toBe(isUpdate);
