@@ -22,6 +22,9 @@ class FakePlaylist {
   ended = false;
   dead = false;
   closed = false;
+  /** Told to play before its first track had loaded. On iOS a speed set meanwhile does not take effect. */
+  starting = false;
+  loaded = false;
   lateMs = 0;
   levels = { speed: 1, volume: 1 };
   /** On the web the next track is preloaded with the levels of that moment. */
@@ -63,6 +66,7 @@ class FakePlaylist {
     this.emit();
   }
   run(ms: number) {
+    Object.assign(this, { loaded: true, starting: false });
     for (let left = ms; left > 0 && this.playing && !this.closed;) {
       if (this.device.isBroken(this.uri)) return this.breakDown();
       const played = Math.min(left * this.levels.speed, this.durationMs - this.positionMs);
@@ -113,7 +117,7 @@ class FakePlaylist {
   play() {
     if (this.device.refusesFocus || this.dead || this.ended) return;
     if (this.device.playlists.some((other) => other !== this && other.playing)) throw new Error('Two sounds at once');
-    this.playing = true;
+    Object.assign(this, { playing: true, starting: !this.loaded });
     this.undelivered.push({});
   }
   pause() {
@@ -121,7 +125,7 @@ class FakePlaylist {
     this.undelivered.push({});
   }
   adjust({ speed, volume }: { speed: number; volume: number }) {
-    this.levels = { speed, volume };
+    this.levels = { speed: this.starting && this.device.platform === 'ios' ? this.levels.speed : speed, volume };
   }
   announce(nowPlaying: NowPlaying) {
     this.nowPlaying = nowPlaying;

@@ -59,7 +59,8 @@ export function createDriver(
     switch (effect.type) {
       case 'open':
         playlist = openPlaylist(held.uriOf(effect.sound), (news) => handle({ news }));
-        return;
+        // iOS ignores a speed that is set between `play` and the first sound.
+        return playlist.adjust({ speed: session.options.speed, volume: session.volume });
       case 'add':
         return playlist.add(held.uriOf(effect.sound));
       case 'remove':

@@ -46,6 +46,14 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     expect(audio.heard.at(-1)).toMatchObject({ uri: expect.stringContaining('002006'), toMs: 1500 });
   });
 
+  test('a speed chosen earlier holds from the first verse', async () => {
+    const { player, listen, audio } = await listener({ platform });
+    player.setSpeed(1.5);
+    player.playFrom(key('2:5'));
+    await listen(1000);
+    expect(audio.heard).toMatchObject([{ toMs: 1500 }]);
+  });
+
   test('ticks move the position and leave the state alone', async () => {
     const { player, listen } = await playing('2:5');
     const state = player.getState();
