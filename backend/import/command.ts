@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 import { PROJECT_ROOT } from '../../tools/source/packages';
 import { importAudio } from './audio/import-audio';
 import { AUDIO_OPTIONS, planAudio, type AudioPlan } from './audio/plan';
+import { importFonts } from './fonts/import-fonts';
 import { createReport, type Status } from './report';
 import type { ImportRun } from './run';
 import { lockSite } from './site/lock';
@@ -39,6 +40,7 @@ async function importUpstreams(run: ImportRun, audio: AudioPlan): Promise<void> 
 
 function withdraw({ site, report }: ImportRun, id: string): void {
   const kind = site.pack(id)?.kind ?? 'audio';
+  if (kind === 'font') throw new Error(`${id} is a font. It goes with the last pack that needs it.`);
   if (!site.withdraw(id)) throw new Error(`The catalog does not list ${id}`);
   report.add({ kind, id, status: 'withdrawn' });
 }
@@ -74,6 +76,7 @@ export async function contentCommand(args: string[], { print, ...network }: Surr
     for (const id of values.withdraw ?? []) withdraw(run, id);
     if (ownFile) await importOwnFile(run, ownFile);
     if (!byHand) await importUpstreams(run, audio);
+    await importFonts(run);
     await site.writeCatalog();
     print(summarise(report.outcomes, site.catalog()));
 

@@ -33,7 +33,10 @@ async function readTexts(dir: string, entry: PackEntry): Promise<string[]> {
 }
 
 /** Of everything in a published pack that a reader can see. Kept by the pack's hash, so each version is read once. */
-export async function charactersOf({ site, cacheDir }: ImportRun, entry: PackEntry): Promise<CharacterCounts> {
+export async function charactersOf(
+  { site, cacheDir }: Pick<ImportRun, 'site' | 'cacheDir'>,
+  entry: PackEntry,
+): Promise<CharacterCounts> {
   const file = entry.sha256 && join(cacheDir, 'characters', `${entry.sha256}.json`);
   const kept = file && (await readIfPresent(file));
   if (kept) return JSON.parse(kept.toString()) as CharacterCounts;

@@ -28,7 +28,7 @@ describe('from a mirror', () => {
     expect(output).toMatch(/refused +translation en-rwwad\n +Empty: 2:2/);
     expect(output).toMatch(/absent +translation kn-hamza/);
     expect(output).toMatch(/skipped +translation ko-choi\n.*--include-unstated/);
-    expect(shop.catalog().packs.map(({ id }) => id)).toEqual(['en-saheeh', 'ur-maududi']);
+    expect(shop.catalog().packs.map(({ id }) => id)).toEqual(['en-saheeh', 'noto-nastaliq-urdu', 'ur-maududi']);
     expect(shop.pack('en-saheeh')).toMatchObject({
       version: 1,
       verses: ENGLISH,
@@ -56,9 +56,9 @@ describe('from a mirror', () => {
     const shop = withMirror();
     await shop.publish();
     const files = shop.files();
-    expect((await shop.publish()).output).toContain('2 unchanged');
+    expect((await shop.publish()).output).toContain('3 unchanged');
     shop.remove('cache');
-    expect((await shop.publish()).output).toContain('2 unchanged');
+    expect((await shop.publish()).output).toContain('3 unchanged');
     expect(shop.files()).toEqual(files);
   });
 
@@ -90,7 +90,7 @@ describe('from a mirror', () => {
     const shop = withMirror();
     shop.write('content/translations/en-saheeh', 'in the way');
     expect(await shop.publish()).toMatchObject({ code: 1, output: expect.stringContaining('1 failed: en-saheeh') });
-    expect(shop.catalog().packs.map(({ id }) => id)).toEqual(['ur-maududi']);
+    expect(shop.catalog().packs.map(({ id }) => id)).toEqual(['noto-nastaliq-urdu', 'ur-maududi']);
   });
 });
 
