@@ -7,6 +7,7 @@ import { matchLanguage } from '../i18n/languages';
 import { DirectionView } from '../ui/direction';
 import { PALETTE_NAMES, paletteColors } from '../ui/palettes';
 import { ThemeContext, type Theme } from '../ui/theme';
+import { useInterfaceFont } from './use-interface-font';
 import { dressWindow } from './window';
 
 function useReduceMotion(): boolean {
@@ -28,11 +29,21 @@ export function Themed({ children }: { children: ReactNode }): ReactElement {
     (settings) => PALETTE_NAMES.find((name) => name === settings.palette) ?? PALETTE_NAMES[0],
   );
   const reduceMotion = useReduceMotion();
+  const fontFamily = useInterfaceFont(language);
 
   const theme = useMemo((): Theme => {
     const { direction, leading } = matchLanguage([language]);
-    return { palette, dark, colors: paletteColors(palette, dark), language, direction, leading, reduceMotion };
-  }, [palette, dark, language, reduceMotion]);
+    return {
+      palette,
+      dark,
+      colors: paletteColors(palette, dark),
+      language,
+      direction,
+      fontFamily,
+      leading,
+      reduceMotion,
+    };
+  }, [palette, dark, language, fontFamily, reduceMotion]);
   useEffect(() => dressWindow(theme), [theme]);
 
   return (

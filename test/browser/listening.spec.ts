@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
-import ar from '../../src/i18n/locales/ar/player.json';
-import en from '../../src/i18n/locales/en/player.json';
-import kn from '../../src/i18n/locales/kn/player.json';
+import ar from '../../src/i18n/locales/ar.json';
+import en from '../../src/i18n/locales/en.json';
+import kn from '../../src/i18n/locales/kn.json';
 import { expectAccessible, expectNothingCutOff } from './support/access';
 import { button, openApp } from './support/app';
 import {
@@ -78,7 +78,7 @@ test('a file that cannot be decoded is an error, and Retry plays it once it is m
   await ear.expectHeard(['2:255', '2:256', '2:257'].map((verse) => `tones-short ${verse}`));
 });
 
-for (const [uiLanguage, player] of [
+for (const [uiLanguage, { player }] of [
   ['en', en],
   ['kn', kn],
   ['ar', ar],

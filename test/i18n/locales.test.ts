@@ -94,7 +94,7 @@ describe('the interface', () => {
 
   test.each(CODES)('counts rightly in %s without Intl.PluralRules, and loads no other language', async (code) => {
     const i18n = await speaking(code);
-    const bare = (text) => text.replace(/{{count}}|[\p{Nd}\u2068\u2069]/gu, '');
+    const bare = (text) => text.replace(/\{\{count\}\}|[\p{Nd}\u2068\u2069]/gu, '');
     for (const count of [0, 1, 2, 3, 5, 11, 21, 22, 100, 286]) {
       expect(bare(i18n.t('quran.verses', { count }))).toBe(
         bare(read(code).strings.get(`quran.verses_${new PluralRules(code).select(count)}`)),
