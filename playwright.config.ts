@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './dev/chromium';
+import { LAUNCH_OPTIONS } from './dev/chromium';
 
 // WEB_DIR names the build to test, TEST_PORT its port, and CONTENT_DIR real content that is already imported.
 const port = Number(process.env.TEST_PORT || 8300);
@@ -25,7 +25,7 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: LAUNCH_OPTIONS,
     // A service worker hides requests from page.route. Tests of offline use allow it.
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',

@@ -4,8 +4,8 @@ import { delimiter, join } from 'node:path';
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome', 'chrome.exe'];
 
 /** The installed Chromium or Chrome. Where there is none, Playwright looks for its own copy and says how to get one. */
-export function findChromium(env: Record<string, string | undefined> = process.env): string | undefined {
-  const { CHROMIUM, PATH = '', PROGRAMFILES = '', LOCALAPPDATA = '' } = env;
+function findChromium(): string | undefined {
+  const { CHROMIUM, PATH = '', PROGRAMFILES = '', LOCALAPPDATA = '' }: Record<string, string | undefined> = process.env;
   const places = [
     ...COMMANDS.flatMap((command) => PATH.split(delimiter).map((folder) => join(folder, command))),
     '/snap/bin/chromium',
@@ -17,3 +17,14 @@ export function findChromium(env: Record<string, string | undefined> = process.e
   ];
   return CHROMIUM || places.find((place) => existsSync(place));
 }
+
+// Chromium spends seconds of processor time in each new window on an address bar that nobody sees. Naming features here
+// replaces Playwright's own list, so those of its that keep the browser off the network and the pages steady follow.
+const FEATURES_OFF = [
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,InitialWebUI,PreloadTopChromeWebUI',
+  'MediaRouter,DialMediaRouteProvider,OptimizationHints,NetworkTimeServiceQuerying,AimEnabled,PreconnectToSearch,LensOverlay',
+  'Translate,HttpsUpgrades,HttpsFirstBalancedModeAutoEnable,PaintHolding,DestroyProfileOnBrowserClose',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+];
+
+export const LAUNCH_OPTIONS = { executablePath: findChromium(), args: [`--disable-features=${FEATURES_OFF.join()}`] };

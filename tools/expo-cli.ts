@@ -5,6 +5,6 @@ export const runExpo = (args: string[], env: Record<string, string> = {}): Promi
   runNode([require.resolve('expo/bin/cli'), ...args], { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env });
 
 export async function exportApp(folder: string, args: string[], env?: Record<string, string>): Promise<void> {
-  if (!(await runExpo(['export', ...args, '--output-dir', folder], env)))
+  if (!(await runExpo(['export', '--output-dir', folder, ...args], env)))
     throw new Error('Expo did not export the app; its message is above.');
 }
