@@ -1,7 +1,7 @@
 import type { NavigationState, PartialState } from '@react-navigation/native';
 import type { Routes, TabRoutes } from '../features/common/routes';
 import { HIZBS, JUZS, PAGES, type Division } from '../quran/divisions';
-import { surahOf, verseKey, verseOf } from '../quran/verse-key';
+import { surahOf, verseKey, verseOf, type VerseKey } from '../quran/verse-key';
 
 type State = PartialState<NavigationState>;
 
@@ -49,6 +49,9 @@ export function stateFromPath(link: string): State {
   const place = placeAt(path);
   return place ? overTabs('Reader', place) : tab('Home', { badLink: true });
 }
+
+export const verseOfPath = (path: string): VerseKey | undefined =>
+  (stateFromPath(path).routes[1]?.params as Routes['Reader'] | undefined)?.verse;
 
 /** A screen with no link of its own, such as the note editor, has that of the screen under it. */
 export function pathFromState({ routes, index = routes.length - 1 }: State | NavigationState): string {

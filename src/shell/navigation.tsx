@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, type InitialState, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, Suspense, useMemo, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { lazy, useMemo, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DevicePort } from '../core/ports/device';
 import type { Routes } from '../features/common/routes';
@@ -8,10 +8,9 @@ import { useServices } from '../features/common/services';
 import { AudioSetupHost } from '../features/player/setup-host';
 import { ReaderScreen } from '../features/reader/reader-screen';
 import { FIRST_VERSE } from '../quran/verse-key';
-import { Spinner } from '../ui/progress';
 import { useTheme } from '../ui/theme';
 import { pathFromState, pathOf, stateFromPath } from './links';
-import { OnceFocused } from './once-focused';
+import { screenLayout, STACK_LAYERING } from './screen-layout';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -45,12 +44,6 @@ const loadedLater = (name: keyof OtherScreens): ComponentType =>
 const OTHER_SCREENS = NAMES.map((name) => ({ name, component: loadedLater(name) }));
 const AudioSetup = loadedLater('AudioSetup');
 
-const screenLayout = ({ children }: { children: ReactNode }): ReactElement => (
-  <Suspense fallback={<Spinner />}>
-    <OnceFocused>{children}</OnceFocused>
-  </Suspense>
-);
-
 export function Navigation({ firstRun, recovered }: { firstRun: boolean; recovered: boolean }): ReactElement {
   const { t } = useTranslation();
   const { bookmark, device } = useServices();
@@ -74,7 +67,7 @@ export function Navigation({ firstRun, recovered }: { firstRun: boolean; recover
     >
       <Stack.Navigator
         screenLayout={screenLayout}
-        screenOptions={{ headerShown: false, animation: reduceMotion ? 'none' : 'default' }}
+        screenOptions={{ ...STACK_LAYERING, headerShown: false, animation: reduceMotion ? 'none' : 'default' }}
       >
         {OTHER_SCREENS.map((screen) => (
           <Stack.Screen key={screen.name} {...screen} />

@@ -2,7 +2,9 @@ import type { i18n as I18n } from 'i18next';
 import { createServices, type AppSetup, type Services } from '../core/services';
 import { createI18n, loadLanguage } from '../i18n/create-i18n';
 import { matchLanguage, type Language } from '../i18n/languages';
-import { isRootPath, pathOf } from './links';
+import { partOfVerse } from '../quran/mushaf/part';
+import { FIRST_VERSE } from '../quran/verse-key';
+import { isRootPath, pathOf, verseOfPath } from './links';
 
 export interface PreparedApp {
   services: Services;
@@ -25,8 +27,15 @@ export async function prepareApp(setup: AppSetup): Promise<PreparedApp> {
     if (language === wanted() && language.code !== i18n.language) await i18n.changeLanguage(language.code);
   }
 
-  const [link] = await Promise.all([
-    device.openingLink(),
+  // The first screen asks for the same piece again, and says so if it fails.
+  function startLoading(link: string | null | undefined): string {
+    const path = pathOf(link ?? '');
+    services.mushaf.load(partOfVerse(verseOfPath(path) ?? FIRST_VERSE)).catch(() => {});
+    return path;
+  }
+
+  const [path] = await Promise.all([
+    device.openingLink().then(startLoading),
     settings.load().then(followLanguage),
     bookmark.load(),
     packs.loaded,
@@ -36,6 +45,6 @@ export async function prepareApp(setup: AppSetup): Promise<PreparedApp> {
     if (now.uiLanguage !== before.uiLanguage)
       followLanguage().catch(() => device.toast(i18n.t('errors.checkConnection'), 'error'));
   });
-  const firstRun = !settings.getState().onboarded && !bookmark.getState().reading && isRootPath(pathOf(link ?? ''));
+  const firstRun = !settings.getState().onboarded && !bookmark.getState().reading && isRootPath(path);
   return { services, i18n, firstRun };
 }

@@ -16,6 +16,7 @@ import { Text } from '../ui/text';
 import { makeStyles } from '../ui/theme';
 import { column, space } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
+import { screenLayout, TAB_LAYERING } from './screen-layout';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -59,7 +60,12 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
 export function Tabs(): ReactElement {
   useLibraryWarmUp();
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      {...TAB_LAYERING}
+      screenLayout={screenLayout}
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
       {TABS.map(({ name, component }) => (
         <Tab.Screen key={name} name={name} component={component} />
       ))}

@@ -9,7 +9,7 @@ export function Announcement({ children, ...props }: Omit<TextProps, 'children'>
     if (Platform.OS === 'ios' && children) AccessibilityInfo.announceForAccessibility(children);
   }, [children]);
   return (
-    <Text aria-live="polite" {...props}>
+    <Text accessibilityLiveRegion="polite" {...props}>
       {children}
     </Text>
   );

@@ -33,7 +33,7 @@ export function Stepper({ label, value, min, max, step = 1, valueLabel, onChange
           disabled={value <= min}
           onPress={() => onChange(Math.max(min, value - step))}
         />
-        <Text variant="label" centered aria-live="polite" style={styles.value}>
+        <Text variant="label" centered accessibilityLiveRegion="polite" style={styles.value}>
           {valueLabel ?? t('common.number', { value })}
         </Text>
         <IconButton

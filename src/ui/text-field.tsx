@@ -1,5 +1,6 @@
 import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { Announcement } from './announcement';
 import { Icon, type IconShape } from './icon';
 import { Text } from './text';
 import { textSize } from './text-props';
@@ -48,9 +49,9 @@ export function TextField({ label, icon, error, trailing, style, ...props }: Tex
         <View style={[styles.inset, styles.trailing]}>{trailing}</View>
       </View>
       {!!error && (
-        <Text role="alert" variant="caption" color="danger">
+        <Announcement role="alert" variant="caption" color="danger">
           {error}
-        </Text>
+        </Announcement>
       )}
     </View>
   );

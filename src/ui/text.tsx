@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import type { Direction } from './direction';
 import type { ColorRole } from './palettes';
 import { directionMark, languageProps, startAlign, textSize } from './text-props';
@@ -18,7 +18,9 @@ export function Text({ variant = 'body', color = 'ink', centered, style, ...prop
   const styles = useStyles();
   return (
     <NativeText
-      {...languageProps(language, direction)}
+      // A web page has the interface's language already.
+      accessibilityLanguage={language}
+      {...Platform.select({ web: { dir: direction } })}
       {...props}
       style={[styles[variant], centered && styles.centered, { color: colors[color] }, style]}
     />

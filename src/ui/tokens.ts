@@ -7,7 +7,11 @@ export const typeScale = { display: 28, title: 20, heading: 17, body: 16, label:
 export const TOUCH_TARGET = 44;
 export const COLUMN_WIDTH = 720;
 
-export const SERIF = Platform.select({ ios: 'Georgia', android: 'serif', default: '"Noto Serif", Georgia, serif' });
+export const SERIF = Platform.select({
+  ios: 'ui-serif',
+  android: 'serif',
+  default: '"Noto Serif", ui-serif, Cambria, serif',
+});
 
 /** Centres a readable column on a wide screen. */
 export const column = { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' } as const;

@@ -37,7 +37,7 @@ test('first run starts in the device’s language and ends on Home with what was
 test('the juz index opens the Reader at the juz', async () => {
   const { bookmark } = await renderApp();
   await press('Juz', 'tab');
-  await press(/Juz 2 ?Al-Baqarah 2:142/);
+  await press(/Al-Baqarah 2:142/);
   await waitFor(() => expect(bookmark.getState().reading?.verseKey).toBe('2:142'));
 });
 

@@ -61,7 +61,7 @@ export function PackRow({ entry }: { entry: PackEntry }): ReactElement {
               label={joinFacts(t, t('about.credits'), name, author)}
               onPress={() => setSheet('credit')}
             />
-            {state && (
+            {state && entry.kind !== 'font' && (
               <IconButton
                 icon={Trash}
                 color="inkSoft"

@@ -12,14 +12,19 @@ import { useStore } from 'zustand';
 import { HIZBS, JUZS } from '../../quran/divisions';
 import { range } from '../../quran/numbers';
 import { SURAH_COUNT } from '../../quran/surahs';
+import { FIRST_VERSE } from '../../quran/verse-key';
+import { Announcement } from '../../ui/announcement';
 import { IconButton } from '../../ui/button';
 import { Segments } from '../../ui/choices';
+import { ListCell } from '../../ui/list-cell';
 import { Row } from '../../ui/row';
 import { Divider } from '../../ui/section';
+import { useAfter } from '../../ui/use-after';
 import { useNames } from '../common/names';
 import { useNavigate, useOpenVerse, type TabRoutes } from '../common/routes';
 import { Screen } from '../common/screen';
 import { useServices, useSettings } from '../common/services';
+import { ReaderWarmUp } from '../reader/reader-warm-up';
 import { ContinueCard } from './continue-card';
 import { PartRow, SurahRow } from './index-rows';
 
@@ -36,7 +41,7 @@ function BadLinkNotice(): ReactElement | null {
   );
   return (
     <View role="alert">
-      <Row icon={Unlink} label={t('home.badLink')} trailing={close} />
+      <Row icon={Unlink} label={<Announcement>{t('home.badLink')}</Announcement>} trailing={close} />
     </View>
   );
 }
@@ -47,10 +52,12 @@ function Places(): ReactElement {
   const navigation = useNavigate();
   const openVerse = useOpenVerse();
   const { reading, marked } = useStore(useServices().bookmark);
+  const settled = useAfter(true, 300);
   const onboarded = useSettings((settings) => settings.onboarded);
   return (
     <>
       <ContinueCard place={reading} />
+      {settled && <ReaderWarmUp verse={reading?.verseKey ?? FIRST_VERSE} />}
       {marked && marked.verseKey !== reading?.verseKey && (
         <Row
           icon={BookmarkIcon}
@@ -87,6 +94,7 @@ export function HomeScreen(): ReactElement {
       }
     >
       <FlashList
+        CellRendererComponent={ListCell}
         data={INDEXES[kind]}
         renderItem={({ item }) => (kind === 'surah' ? <SurahRow id={item} /> : <PartRow kind={kind} number={item} />)}
         ListHeaderComponent={header}

@@ -57,7 +57,7 @@ export function FirstRunScreen(): ReactElement {
             <Text variant="caption" color="gilt">
               {t('firstRun.step', { step: step + 1, steps: STEPS.length })}
             </Text>
-            <Text role="heading" aria-level={1} aria-live="polite" variant="title" color="onPanel">
+            <Text role="heading" aria-level={1} accessibilityLiveRegion="polite" variant="title" color="onPanel">
               {t(STEPS[step].title)}
             </Text>
           </View>

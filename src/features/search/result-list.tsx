@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import type { Results } from '../../core/search/results';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { ListCell } from '../../ui/list-cell';
 import { Divider, Section } from '../../ui/section';
 import { joinFacts } from '../common/names';
 import { NotLoaded } from '../common/not-loaded';
@@ -79,6 +80,7 @@ export const ResultList = memo(function ResultList({ results, onRetry }: { resul
   );
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={list}
       data={rest}
       ListHeaderComponent={header}

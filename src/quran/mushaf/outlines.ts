@@ -13,37 +13,45 @@ interface Outline {
 function toOutline(commands: readonly PathCommand[]): Outline {
   const [first] = commands;
   if (first?.type !== 'M') return { x: 0, y: 0, rest: '' };
-  let rest = '';
+  const rest: string[] = [];
   let pen: PathCommand & { x: number; y: number } = first;
   let contourStart = pen;
   const to = (x: number, y: number): string => `${x - pen.x}${y > pen.y ? '' : ' '}${pen.y - y}`;
 
   for (const command of commands.slice(1)) {
     if (command.type === 'Z') {
-      rest += 'z';
+      rest.push('z');
       pen = contourStart;
       continue;
     }
     const end = to(command.x, command.y);
     if (command.type === 'Q') {
       const smooth = pen.type === 'Q' && command.x1 === 2 * pen.x - pen.x1 && command.y1 === 2 * pen.y - pen.y1;
-      rest += smooth ? `t${end}` : `q${to(command.x1, command.y1)} ${end}`;
+      rest.push(smooth ? `t${end}` : `q${to(command.x1, command.y1)} ${end}`);
     } else if (command.type === 'M') {
-      rest += `m${end}`;
+      rest.push(`m${end}`);
       contourStart = command;
     } else if (end === '0 0') continue;
-    else rest += `l${end}`;
+    else rest.push(`l${end}`);
     pen = command;
   }
-  return { x: first.x, y: first.y, rest };
+  return { x: first.x, y: first.y, rest: rest.join('') };
 }
 
 /** Reads outlines from the font as they are needed, since its terms allow no copy of them in another form. */
 export function readOutlines(font: Uint8Array): DrawGlyph {
   const { glyphs } = parse(font.slice().buffer, { lowMemory: true });
   const outlines: (Outline | undefined)[] = [];
+
+  function read(glyph: number): Outline {
+    const { commands } = glyphs.get(glyph).path;
+    // The library's own copy of an outline is thirty times the size of ours, and is never needed again.
+    glyphs.push(glyph, () => glyphs.get(0));
+    return toOutline(commands);
+  }
+
   return (glyph, x, y) => {
-    const outline = (outlines[glyph] ??= toOutline(glyphs.get(glyph).path.commands));
+    const outline = (outlines[glyph] ??= read(glyph));
     return `M${x + outline.x} ${-y - outline.y}${outline.rest}`;
   };
 }

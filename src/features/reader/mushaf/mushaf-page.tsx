@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useEffect, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { HIZBS, JUZS, PAGES } from '../../../quran/divisions';
@@ -8,6 +8,7 @@ import { DirectionView } from '../../../ui/direction';
 import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
 import { COLUMN_WIDTH, TOUCH_TARGET, typeScale } from '../../../ui/tokens';
+import { useAfter } from '../../../ui/use-after';
 import type { Size } from '../../../ui/use-size';
 import { joinFacts, useNames } from '../../common/names';
 import { NotLoaded } from '../../common/not-loaded';
@@ -39,12 +40,7 @@ export const MushafPage = memo(function MushafPage({ page, width, height, curren
   };
 
   // What cannot be seen yet waits until the page in view has been painted.
-  const [painted, setPainted] = useState<'current' | 'beside'>();
-  useEffect(() => {
-    const timer = setTimeout(setPainted, 50, current ? 'current' : 'beside');
-    return () => clearTimeout(timer);
-  }, [current]);
-  const ready = useDeferredValue(painted);
+  const ready = useAfter(current ? 'current' : 'beside');
 
   // The page keeps its printed proportions, so its running heads do not grow with the system's text size.
   const head = { variant: 'caption', allowFontScaling: false, style: styles.head } as const;

@@ -25,11 +25,18 @@ const across = (from: number, rows: number, { rowHeight }: PageFit): ViewStyle =
   height: rows * rowHeight,
 });
 
-function Verse({ verse, from, rows, fit }: PageProps & { verse: VerseKey; from: number }): ReactElement {
+interface VerseProps extends PageProps {
+  verse: VerseKey;
+  /** The row that it starts on, and how many other verses start there before it. */
+  from: number;
+  after: number;
+  actions: ReturnType<typeof useVerseActions>;
+}
+
+function Verse({ verse, from, after, actions, rows, fit }: VerseProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { openSheet } = useReader();
-  const actions = useVerseActions();
   const { favourite, note } = useVerseMarks(verse);
   const text = useVerseText(verse);
 
@@ -52,7 +59,8 @@ function Verse({ verse, from, rows, fit }: PageProps & { verse: VerseKey; from: 
         onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName as keyof typeof actions].run(verse)}
         onPress={() => openSheet({ kind: 'actions', verse })}
         onAccessibilityTap={() => openSheet({ kind: 'actions', verse })}
-        style={across(from, lines.length, fit)}
+        // Phones' screen readers go by position, so each verse starts lower than the one before.
+        style={[across(from, lines.length, fit), { marginTop: after }]}
       />
       {(favourite || note) && <View testID={`mushaf-mark-${verse}`} style={[styles.dot, dot]} />}
     </>
@@ -69,6 +77,7 @@ function SpokenBasmala({ style }: { style: ViewStyle }): ReactElement {
  */
 export function PageVerses({ rows, fit }: PageProps): ReactElement[] {
   const names = useNames();
+  const actions = useVerseActions();
   return rows.map((row, index) => (
     <Fragment key={index}>
       {row.kind === 'header' && (
@@ -83,8 +92,8 @@ export function PageVerses({ rows, fit }: PageProps): ReactElement[] {
       {row.kind === 'basmala' && <SpokenBasmala style={across(index, 1, fit)} />}
       {versesOn(row)
         .filter((verse) => !versesOn(rows[index - 1]).includes(verse))
-        .map((verse) => (
-          <Verse key={verse} verse={verse} from={index} rows={rows} fit={fit} />
+        .map((verse, after) => (
+          <Verse key={verse} from={index} {...{ verse, after, actions, rows, fit }} />
         ))}
     </Fragment>
   ));

@@ -3,8 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { surahOf, verseOf, versesOfSurah } from '../../../quran/verse-key';
+import { ListCell } from '../../../ui/list-cell';
 import { useTheme } from '../../../ui/theme';
 import { COLUMN_WIDTH, space } from '../../../ui/tokens';
+import { useAfter } from '../../../ui/use-after';
 import type { Size } from '../../../ui/use-size';
 import { NotLoaded } from '../../common/not-loaded';
 import { useServices, useSettings } from '../../common/services';
@@ -25,6 +27,7 @@ function SurahList({ surah, width, height }: Size & { surah: number }): ReactEle
   const { attach, onLaidOut, onReaderInput, onScroll } = scrolling;
   const { mushaf, retry } = useDrawable(opening);
   const waiting = useTransliterationWaiting(opening);
+  const painted = useAfter(!!mushaf && !waiting, 200);
   if (!mushaf || waiting) return <NotLoaded retry={retry} />;
 
   const textWidth = Math.min(width, COLUMN_WIDTH) - 2 * space.lg;
@@ -35,6 +38,7 @@ function SurahList({ surah, width, height }: Size & { surah: number }): ReactEle
       {...(Platform.OS === 'web' && { onWheel: onReaderInput, onKeyDown: onReaderInput })}
     >
       <FlashList
+        CellRendererComponent={ListCell}
         ref={attach}
         testID="verse-list"
         data={verses}
@@ -45,6 +49,9 @@ function SurahList({ surah, width, height }: Size & { surah: number }): ReactEle
         ListHeaderComponent={<SurahStart {...{ mushaf, surah }} width={textWidth} />}
         ListFooterComponent={<SurahEnd surah={surah} />}
         initialScrollIndex={verseOf(opening) - 1 || undefined}
+        // Rows off the screen wait until those on it have been painted.
+        drawDistance={painted ? height / 2 : 0}
+        overrideProps={{ initialDrawBatchSize: 1 }}
         onCommitLayoutEffect={onLaidOut}
         onContentSizeChange={onLaidOut}
         onScrollBeginDrag={onReaderInput}

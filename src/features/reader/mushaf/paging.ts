@@ -1,0 +1,81 @@
+import type { FlatList } from 'react-native';
+import type { PlaceStore } from '../../../core/reading/place';
+import { PAGES } from '../../../quran/divisions';
+import { range } from '../../../quran/numbers';
+
+/** Keeps a pager and the place in step. A spread is what is on screen at once: one page, or two facing. */
+export interface Paging {
+  /** A horizontal list cannot be told to run right to left without a restart, so it holds the book backwards. */
+  spreads: number[];
+  opening: number;
+  pagesOf(spread: number): number[];
+  attach(list: FlatList<number> | null): () => void;
+  onScroll(offset: number): void;
+  turn(by: number): void;
+}
+
+interface Pager {
+  width: number;
+  perSpread: number;
+  onReached(spread: number): void;
+  /** The place has gone further than the pages that are drawn ahead. */
+  onLeap(): void;
+}
+
+export function createPaging(place: PlaceStore, { width, perSpread, onReached, onLeap }: Pager): Paging {
+  const count = PAGES.count / perSpread;
+  const pagesOf = (spread: number): number[] => range((spread - 1) * perSpread + 1, spread * perSpread);
+  const offsetOf = (spread: number): number => (count - spread) * width;
+  const wanted = (): number => Math.ceil(PAGES.of(place.getState().verse) / perSpread);
+  let list: FlatList<number> | null = null;
+  let shown = wanted();
+  // Until the list has scrolled to its opening spread, it reports the last page of the book.
+  let opened = shown === count;
+
+  function report(): void {
+    const verses = pagesOf(shown).flatMap(PAGES.verses);
+    place.shows(verses[0], verses[verses.length - 1]);
+    if (shown !== wanted()) place.scrolled(verses[0]);
+    onReached(shown);
+  }
+
+  function show(spread: number): void {
+    shown = spread;
+    list?.scrollToOffset({ offset: offsetOf(spread), animated: false });
+  }
+
+  return {
+    spreads: range(1, count).reverse(),
+    opening: shown,
+    pagesOf,
+    attach(attached) {
+      list = attached;
+      report();
+      const unsubscribe = place.subscribe(({ jumps }, before) => {
+        if (jumps === before.jumps || wanted() === shown) return;
+        if (Math.abs(wanted() - shown) > 1) return onLeap();
+        show(wanted());
+        report();
+      });
+      return () => {
+        unsubscribe();
+        list = null;
+      };
+    },
+    onScroll(offset) {
+      // A browser sends one last event, at offset 0, after the list has gone.
+      if (!list) return;
+      if (Math.abs(offset - offsetOf(shown)) < 2) opened = true;
+      else if (opened) {
+        place.scrolled();
+        shown = Math.min(count, Math.max(1, count - Math.round(offset / width)));
+        if (shown !== wanted()) report();
+      }
+    },
+    turn(by) {
+      if (shown + by < 1 || shown + by > count) return;
+      show(shown + by);
+      report();
+    },
+  };
+}
