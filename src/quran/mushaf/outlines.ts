@@ -45,8 +45,8 @@ export function readOutlines(font: Uint8Array): DrawGlyph {
 
   function read(glyph: number): Outline {
     const { commands } = glyphs.get(glyph).path;
-    // The library's own copy of an outline is thirty times the size of ours, and is never needed again.
-    glyphs.push(glyph, () => glyphs.get(0));
+    // The library's own copy is many times the size of ours. In low-memory mode it reads an emptied slot again if asked.
+    glyphs.push(glyph, undefined as never);
     return toOutline(commands);
   }
 

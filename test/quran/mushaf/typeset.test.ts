@@ -60,9 +60,10 @@ test('no letter or mark reaches outside the box that a line is drawn in', () => 
   expect(clipped).toEqual([]);
 });
 
-test('an outline in relative commands passes through the points of the font’s own', async () => {
-  const { draw } = await mushaf.load(1);
-  for (const id of range(0, font.numGlyphs - 1)) {
+// Many letters are built from others, so what has been drawn before must not matter.
+test.each([1, -1])('every outline passes through the points of the font’s own, in order %i', async (order) => {
+  const { draw } = await createMushaf(readGeneratedPiece).load(1);
+  for (const id of range(0, font.numGlyphs - 1).sort((a, b) => order * (a - b))) {
     const ours = [];
     let [pen, start, control] = [[0, 0]];
     for (const [, type, text] of draw(id, 100, 50).matchAll(/([Mmlqtz])([^Mmlqtz]*)/g)) {
