@@ -3,7 +3,7 @@ import { parseVerseKey, VERSE_COUNT, verseIndex } from '../../../src/quran/verse
 import { arabicVerses } from '../arabic';
 import { listSome, Refusal } from '../errors';
 import type { Row } from '../formats/rows';
-import { damageOf, isGarbled } from './damage';
+import { damageOf, isGarbled, mayBeGarbled } from './damage';
 import type { Fit } from './fit';
 import { modelLengths } from './length-fit';
 import { lettersOf } from './letters';
@@ -73,7 +73,7 @@ export function judge(sourceRows: readonly Row[], marks: Marks = {}): Verdict {
   const sound = new Set(parseVerseList(marks.sound));
   const unmarked = EVERY_ROW.filter((row) => !marked.has(row));
 
-  const garbled = unmarked.filter((row) => isGarbled(texts[row]));
+  const garbled = unmarked.filter((row) => mayBeGarbled(texts[row]));
   if (garbled.length > MOST_GARBLED) {
     throw new Refusal(
       `Letters were garbled by a wrong encoding. Save the original as UTF-8. See ${listSome(nameVerses(garbled))}`,
@@ -120,6 +120,7 @@ export function judge(sourceRows: readonly Row[], marks: Marks = {}): Verdict {
   const withheld = byReason(EVERY_ROW, (row) => {
     if (copies.has(row)) return 'Same text as a different verse';
     if (settled.has(row)) return undefined;
+    if (isGarbled(texts[row])) return 'Garbled letters';
     if (misnumbered.includes(row)) return 'Numbered as another verse';
     if (suitsAnother(row)) return 'Reads like another verse';
     return lengths.shortfall(row) > CUT_SHORT ? 'Cut short' : undefined;

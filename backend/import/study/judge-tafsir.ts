@@ -1,6 +1,8 @@
 import { range, sum } from '../../../src/quran/numbers';
 import { verseAt, verseOf } from '../../../src/quran/verse-key';
 import { arabicVerses } from '../arabic';
+import { listSome, Refusal } from '../errors';
+import { isGarbled } from '../judge/damage';
 import { modelLengths } from '../judge/length-fit';
 import { lettersOf } from '../judge/letters';
 import { findShifts } from '../judge/shifts';
@@ -19,6 +21,8 @@ export interface Passage {
 const CUT_SHORT = 0.3;
 /** Added to lengths, since those of very short entries say little. */
 const PADDING = 20;
+/** A share of the entries. Garbled ones cast no doubt on the place of the rest, so they have a limit of their own. */
+const MOST_GARBLED = 0.2;
 
 const lengthsOf = (texts: readonly string[]): number[] => texts.map(({ length }) => length);
 const versesOf = ({ first, last }: Passage): number[] => range(first, last);
@@ -60,6 +64,13 @@ function findCutShort(texts: readonly string[], original: readonly string[]): nu
     .map(({ first }) => first);
 }
 
+function findGarbled(texts: readonly string[]): { indices: number[]; notes: string[] } {
+  const indices = texts.flatMap((text, index) => (isGarbled(text) ? [index] : []));
+  const note = `Garbled letters: ${listSome(indices.map(verseAt))}`;
+  if (indices.length > MOST_GARBLED * texts.length) throw new Refusal(note);
+  return { indices, notes: indices.length > 0 ? [note] : [] };
+}
+
 /**
  * The entries that are fit to show, given a text for each verse index. A translated tafsir is judged against its
  * Arabic `original`, and an Arabic one against the Quran's words.
@@ -70,6 +81,7 @@ export function judgeTafsir(
   original?: readonly string[],
 ): { passages: Passage[]; notes: string[] } {
   const texts = source.map((text, index) => (wrong.includes(verseAt(index)) ? '' : text));
+  const garbled = findGarbled(texts);
   const passages = passagesOf(texts);
   const fit = original ? modelLengths(lengthsOf(texts), lengthsOf(original)).fit : modelWords(texts.map(lettersOf));
   const isGroup = ({ first, last }: Passage): boolean =>
@@ -86,6 +98,9 @@ export function judgeTafsir(
     'Listed as wrong': wrong,
     ...Object.fromEntries(suspects.map(([reason, indices]) => [reason, indices.map(verseAt)])),
   });
-  const withheld = new Set(suspects.flatMap(([, indices]) => indices));
-  return { passages: passages.filter((passage) => !versesOf(passage).some((index) => withheld.has(index))), notes };
+  const withheld = new Set([...garbled.indices, ...suspects.flatMap(([, indices]) => indices)]);
+  return {
+    passages: passages.filter((passage) => !versesOf(passage).some((index) => withheld.has(index))),
+    notes: [...notes, ...garbled.notes],
+  };
 }

@@ -21,6 +21,16 @@ test('a sound edition passes whole, refrains and all', () => {
   expect(withheld(NUMBERED)).toEqual({});
 });
 
+test('single verses with garbled letters are withheld, and a missing space is let through', () => {
+  const changes = {
+    '2:13': `${ENGLISH['2:13']} â€“`,
+    '2:20': `${ENGLISH['2:20']} ????`,
+    '2:30': `${ENGLISH['2:30']} a?b`,
+  };
+  expect(withheld(changes)).toEqual({ 'Garbled letters': '2:13 2:20' });
+  expect(withheld(changes, { sound: '2:20' })).toEqual({ 'Garbled letters': '2:13' });
+});
+
 describe('an edition is refused', () => {
   test('for missing, empty and damaged verses, all named at once', () => {
     const { '2:5': _, '2:6': __, ...rest } = ENGLISH;

@@ -52,6 +52,13 @@ it.each([
   expect(withheld.length).toBeLessThan(25);
 });
 
+it('withholds entries that an old font encoding broke, and refuses an edition that is full of them', () => {
+  const ending = (text, count) => translation().map((entry, index) => (index < count ? entry + text : entry));
+  expect(leftOut(ending('কাÐ', 900))).toEqual(allVerses().slice(0, 900));
+  expect(leftOut(ending('«কাণ্ড»', 900))).toEqual([]);
+  expect(() => leftOut(ending('কাÐ', 2000))).toThrow(/^Garbled letters: 1:1, 1:2/);
+});
+
 it('refuses an edition with a long shift', () => {
   expect(() => leftOut(shifted(translation(), '4:1', '5:100'))).toThrow(/Shifted: 4:1, 4:2/);
 });
