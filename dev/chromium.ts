@@ -5,17 +5,17 @@ const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrom
 
 /** The installed Chromium or Chrome. Where there is none, Playwright looks for its own copy and says how to get one. */
 function findChromium(): string | undefined {
-  const { CHROMIUM, PATH = '', PROGRAMFILES = '', LOCALAPPDATA = '' }: Record<string, string | undefined> = process.env;
+  const searchPath: string = process.env.PATH ?? '';
   const places = [
-    ...COMMANDS.flatMap((command) => PATH.split(delimiter).map((folder) => join(folder, command))),
+    ...COMMANDS.flatMap((command) => searchPath.split(delimiter).map((folder) => join(folder, command))),
     '/snap/bin/chromium',
     '/opt/google/chrome/chrome',
     '/Applications/Chromium.app/Contents/MacOS/Chromium',
     '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
-    join(LOCALAPPDATA, 'Chromium/Application/chrome.exe'),
-    join(PROGRAMFILES, 'Google/Chrome/Application/chrome.exe'),
+    join(process.env.LOCALAPPDATA ?? '', 'Chromium/Application/chrome.exe'),
+    join(process.env.PROGRAMFILES ?? '', 'Google/Chrome/Application/chrome.exe'),
   ];
-  return CHROMIUM || places.find((place) => existsSync(place));
+  return process.env.CHROMIUM || places.find((place) => existsSync(place));
 }
 
 // Chromium spends seconds of processor time in each new window on an address bar that nobody sees. Naming features here

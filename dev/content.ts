@@ -35,7 +35,7 @@ export const mirrorContent = (mirror: string): DevContent => ({
   description: `a copy of the real content, imported from the mirror in ${mirror}`,
   async prepare() {
     const folder = cached('mirror-content');
-    const options = ['--mirror', mirror, '--out', folder, '--include-unstated', '--audio', 'all'];
+    const options = ['--mirror', mirror, '--out', folder, '--include-unstated', '--audio', 'all', '--quiet'];
     if (!(await runNode(['--import', 'tsx', 'backend/import/main.ts', ...options])))
       throw new Error(`The import from ${mirror} did not finish; its message is above.`);
     return folder;

@@ -54,10 +54,13 @@ runCommand(async () => {
   ];
   // Expo's server calls Promise.withResolvers, which Node 20 lacks.
   const shim = `--require ${JSON.stringify(require.resolve('promise.withresolvers/auto'))}`;
+  const headless = process.env.EXPO_UNSTABLE_HEADLESS ?? '1';
   const stoppedCleanly = await runExpo(['start', __dirname, ...args], {
     EXPO_PUBLIC_BACKEND_URL: backendUrl,
     // With its interactive console, Expo downloads a debugger as it starts.
-    EXPO_UNSTABLE_HEADLESS: process.env.EXPO_UNSTABLE_HEADLESS ?? '1',
+    EXPO_UNSTABLE_HEADLESS: headless,
+    // Even offline, Expo looks up api.expo.dev when a phone connects. As its own proxy, it gets no further than itself.
+    ...(headless === '1' && { HTTPS_PROXY: `http://127.0.0.1:${port}` }),
     // Chunks from above an Expo root cannot be loaded lazily.
     EXPO_NO_METRO_LAZY: '1',
     // The project's tsconfig already covers this root.

@@ -24,6 +24,7 @@ const OPTIONS = {
   'include-unstated': { type: 'boolean', default: false },
   only: { type: 'string', multiple: true },
   withdraw: { type: 'string', multiple: true },
+  quiet: { type: 'boolean', default: false },
   help: { type: 'boolean', short: 'h' },
   ...OWN_FILE_OPTIONS,
   ...AUDIO_OPTIONS,
@@ -66,10 +67,10 @@ export async function contentCommand(args: string[], { print, ...network }: Surr
   const unlock = await lockSite(out, () => print(`Waiting for another run to release ${out}`));
   try {
     const site = await openSite(out);
-    const report = createReport(print);
+    const report = createReport(print, values.quiet);
     const upstream =
       mirror === undefined
-        ? createLiveUpstream({ ...network, cacheDir: join(cacheDir, 'downloads'), progress: print })
+        ? createLiveUpstream({ ...network, cacheDir: join(cacheDir, 'downloads'), progress: report.progress })
         : createMirror(mirror);
     const run = { upstream, site, report, cacheDir, only, includeUnstated: values['include-unstated'] };
 

@@ -20,15 +20,16 @@ export interface Report {
   progress(message: string): void;
 }
 
-export function createReport(print: (line: string) => void): Report {
+/** A quiet report prints only what failed. */
+export function createReport(print: (line: string) => void, quiet = false): Report {
   const outcomes: Outcome[] = [];
   return {
     outcomes,
     add(outcome) {
       const { status, kind, id, notes = [] } = outcome;
       outcomes.push(outcome);
-      print([`${status.padEnd(9)} ${kind} ${id}`, ...notes].join('\n            '));
+      if (!quiet || status === 'failed') print([`${status.padEnd(9)} ${kind} ${id}`, ...notes].join('\n            '));
     },
-    progress: print,
+    progress: quiet ? () => {} : print,
   };
 }

@@ -7,6 +7,7 @@ export const USAGE = `Builds the folder that the backend serves.
   --include-unstated    Also publish sources whose terms are unstated. A run without it withdraws them
   --only LIST           Just these ids or kinds, such as kn-hamza,tafsir,audio
   --cache DIR           Downloads, and notes on earlier runs. Default: .cache/content
+  --quiet               Print only the sources that failed, and the totals
 
 Audio
   --audio SURAHS        all, none, or a list such as 1,18,103-114. Default: 1,103-114

@@ -19,6 +19,16 @@ function withMirror() {
 }
 
 describe('from a mirror', () => {
+  test('--quiet gives just the totals', async () => {
+    const shop = withMirror();
+    const { output } = await shop.run('--mirror', shop.mirror, '--only', 'en-saheeh,kn-hamza', '--quiet');
+    expect(output.trim().split('\n')).toEqual([
+      '1 published',
+      '1 absent: kn-hamza',
+      expect.stringMatching(/^In the catalog/),
+    ]);
+  });
+
   test('publishes what is sound, text unchanged, and reports the rest', async () => {
     const shop = withMirror();
     shop.release('english_rwwad', '1.0.0', { ...ENGLISH, '2:2': '' });
