@@ -7,14 +7,14 @@ import { createKeyedTurns } from '../downloads/turns';
 import type { FilesPort, FileUri } from '../ports/files';
 import { CACHE_FOLDER, downloadedPath } from './paths';
 import { silentWav } from './silent-wav';
-import type { Sound } from './sound';
+import type { Recording, Sound } from './sound';
 
 export const CACHE_LIMITS = { bytes: 40_000_000, files: 120 };
 
 export interface SoundFiles {
   /** A downloaded recording, or else one fetched into the cache, where it stays at least until it is released. */
   open(sound: Sound, signal: AbortSignal): Promise<FileUri>;
-  /** Drops a cached copy that would not play, so that a retry fetches it anew. */
+  /** Notes that a sound would not play, so that a retry fetches it anew. */
   discard(sound: Sound): void;
 }
 
@@ -27,6 +27,7 @@ export function createSoundFiles(ports: Backend & { files: FilesPort }): SoundFi
   /** Bytes by name, the least recently used first. */
   let sizes = new Map<string, number>();
   const inUse: string[] = [];
+  const unplayable = new Set<string>();
 
   function remove(name: string): Promise<void> {
     sizes.delete(name);
@@ -46,11 +47,25 @@ export function createSoundFiles(ports: Backend & { files: FilesPort }): SoundFi
     sizes = new Map([...earlier, ...sizes]);
   }
 
+  async function fetchRecording({ id, sourceId, verse }: Recording, to: string, signal: AbortSignal): Promise<number> {
+    const size = await transfer({ from: audioPath(sourceId, verse), to, anew: unplayable.has(id), signal });
+    unplayable.delete(id);
+    return size;
+  }
+
+  async function openDownloaded(sound: Recording, signal: AbortSignal): Promise<FileUri | undefined> {
+    const path = downloadedPath(sound.sourceId, sound.verse);
+    if (!(await files.size(path))) return undefined;
+    // The fault may have been the device's, so where no new copy can be had, this one gets another try.
+    if (unplayable.has(sound.id))
+      await fetchRecording(sound, path, signal).catch(() => files.remove(path + PART_SUFFIX));
+    return files.openUri(path);
+  }
+
   async function write(sound: Sound, signal: AbortSignal): Promise<number> {
     const to = pathOf(sound.id);
     try {
-      if (sound.kind === 'recording')
-        return await transfer({ from: audioPath(sound.sourceId, sound.verse), to, signal });
+      if (sound.kind === 'recording') return await fetchRecording(sound, to, signal);
       const present = await files.size(to);
       if (present) return present;
       const bytes = silentWav(sound.lengthMs);
@@ -81,8 +96,8 @@ export function createSoundFiles(ports: Backend & { files: FilesPort }): SoundFi
 
   return {
     async open(sound, signal) {
-      const downloaded = sound.kind === 'recording' && downloadedPath(sound.sourceId, sound.verse);
-      if (downloaded && (await files.size(downloaded))) return files.openUri(downloaded);
+      const downloaded = sound.kind === 'recording' && (await openDownloaded(sound, signal));
+      if (downloaded) return downloaded;
 
       inUse.push(sound.id);
       const letGo = (): void => void inUse.splice(inUse.indexOf(sound.id), 1);
@@ -101,6 +116,9 @@ export function createSoundFiles(ports: Backend & { files: FilesPort }): SoundFi
         throw error;
       }
     },
-    discard: ({ id }) => void remove(id),
+    discard({ id }) {
+      unplayable.add(id);
+      void remove(id);
+    },
   };
 }

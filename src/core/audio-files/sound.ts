@@ -1,10 +1,15 @@
 import { audioFileName, type AudioSource } from '../../catalog/audio-source';
 import type { VerseKey } from '../../quran/verse-key';
 
+export interface Recording {
+  kind: 'recording';
+  id: string;
+  sourceId: string;
+  verse: VerseKey;
+}
+
 /** Something that can be played. Its id is its file's name in the cache. */
-export type Sound =
-  | { kind: 'recording'; id: string; sourceId: string; verse: VerseKey }
-  | { kind: 'silence'; id: string; lengthMs: number };
+export type Sound = Recording | { kind: 'silence'; id: string; lengthMs: number };
 
 export const recording = ({ id, version }: AudioSource, verse: VerseKey): Sound => ({
   kind: 'recording',

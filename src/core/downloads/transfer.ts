@@ -15,6 +15,8 @@ export interface TransferJob {
   /** A path in the downloads folder. A file appears there only whole and verified. */
   to: string;
   expected?: { sizeBytes: number; sha256: string };
+  /** Fetches the file past any HTTP cache, even if it is there. The old one stays until the new one is whole. */
+  anew?: boolean;
   signal?: AbortSignal;
   onProgress?: (receivedBytes: number) => void;
 }
@@ -46,10 +48,13 @@ export function createTransfer({ files, ...backend }: Backend & { files: FilesPo
   /** Files that failed their hash. An HTTP cache would hand the same bytes back for a year. */
   const spoiled = new Set<string>();
 
-  async function fetchRest({ from, to, expected, signal, onProgress }: TransferJob, part: PartFile): Promise<void> {
+  async function fetchRest(
+    { from, to, expected, anew, signal, onProgress }: TransferJob,
+    part: PartFile,
+  ): Promise<void> {
     const limit = expected?.sizeBytes ?? MAX_FILE_BYTES;
     const headers = resumeHeaders(part.size(), validators.get(to));
-    if (spoiled.has(to)) headers['Cache-Control'] = 'no-cache';
+    if (anew || spoiled.has(to)) headers['Cache-Control'] = 'no-cache';
     await request(backend, { path: from, headers, signal }, async (response) => {
       if (response.status !== 200 && !continuesAt(response, part.size(), validators.get(to))) {
         await part.discard();
@@ -93,7 +98,7 @@ export function createTransfer({ files, ...backend }: Backend & { files: FilesPo
 
   async function transfer(job: TransferJob): Promise<number> {
     const present = await files.size(job.to);
-    if (present !== undefined) return present;
+    if (present !== undefined && !job.anew) return present;
     const part = await openPartFile(files, job.to + PART_SUFFIX);
     await withRetries({ clock: backend.clock, signal: job.signal, progress: part.size }, () => attempt(job, part));
     return part.size();

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import type { AudioSource } from '../../catalog/audio-source';
 import { bytesOf, recordedVerses } from '../../core/audio-files/sizes';
 import { juzSet, overlap, surahSet, without, type VerseSet } from '../../core/audio-files/verse-set';
+import { openTimings } from '../../core/reading/timings';
 import { JUZS } from '../../quran/divisions';
 import { range } from '../../quran/numbers';
 import { SURAH_COUNT } from '../../quran/surahs';
@@ -29,13 +30,18 @@ interface Part {
 
 const PartRow = memo(function PartRow({ source, name, verses }: Part & { source: AudioSource }) {
   const { t } = useTranslation();
-  const { audioDownloads } = useServices();
+  const { audioDownloads, packs, catalog } = useServices();
   const size = useFormatBytes()(useMemo(() => bytesOf(source, verses), [source, verses]));
   const useCovers = (set: 'have' | 'wanted'): boolean =>
     useStore(audioDownloads, (all) => without(verses, all[source.id]?.[set] ?? []).length === 0);
   const [have, wanted] = [useCovers('have'), useCovers('wanted')];
 
-  const download = (): void => void audioDownloads.download(source, verses);
+  function download(): void {
+    void audioDownloads.download(source, verses);
+    // So that the words are followed offline too.
+    void openTimings({ packs, catalog }, source.id);
+  }
+
   const action = wanted ? (
     <DeleteAudio {...{ source, name, verses }} />
   ) : (

@@ -86,6 +86,28 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     expect(requested().filter((name) => name === '2:6')).toHaveLength(2);
   });
 
+  test('Retry replaces a damaged download, and keeps it while offline', async () => {
+    const { player, listen, audio, files, network, shown, heard } = await listener({ platform });
+    const path = 'audio/ar/2/002006.mp3';
+    await files.append(path, new Uint8Array(7));
+    audio.isBroken = (uri) => uri.endsWith(path) && files.contents.get(path)?.length === 7;
+    player.playFrom(key('2:6'));
+    await listen(7000);
+    expect(shown()).toBe('error 2:6');
+
+    network.setOnline(false);
+    player.play();
+    await listen(7000);
+    expect([shown(), await files.size(path)]).toEqual(['error 2:6', 7]);
+
+    network.setOnline(true);
+    player.play();
+    await listen(3500);
+    expect([heard(), await files.size(path)]).toEqual([['2:6'], 1000]);
+    const asked = network.requests.findLast((request) => request.path.endsWith('002006.mp3'));
+    expect(asked?.headers).toMatchObject({ 'Cache-Control': 'no-cache' });
+  });
+
   test('when the system refuses to play, loading gives way to paused', async () => {
     const { player, listen, audio, shown } = await listener({ platform });
     audio.refusesFocus = true;

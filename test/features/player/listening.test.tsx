@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
+import { packState } from '../../../src/core/downloads/pack-state';
 import { AudioDownloadsSection } from '../../../src/features/player/audio-downloads-section';
 import { MiniPlayer } from '../../../src/features/player/mini-player';
 import { PlayerScreen } from '../../../src/features/player/player-screen';
@@ -10,6 +11,7 @@ import { Button } from '../../../src/ui/button';
 import { ENGLISH, key, nameOf, RECITER } from '../../core/player/listener';
 import { settle } from '../../fakes/clock';
 import { fakeNetwork } from '../../fakes/network';
+import { published } from '../../fakes/site';
 import { renderScreen } from '../../support/render';
 
 const FEW = { ...RECITER, id: 'few', label: 'A beginner', sizeBytes: 10_000, surahSizes: { 1: 7000, 108: 3000 } };
@@ -134,4 +136,19 @@ test('a juz shows its size first, downloads, is updated and is deleted', async (
   await press('Delete · A beginner');
   await press('Delete');
   expect([files.usedBytes(), screen.queryByText('A beginner')]).toEqual([0, null]);
+});
+
+test('a reciter’s word timings come with the download, before anything is played', async () => {
+  const about = { id: 'few-timings', sourceId: FEW.id, version: 1 };
+  const { entry, files } = published(
+    { ...about, kind: 'timings', language: 'ar' },
+    JSON.stringify({ ...about, timings: {} }),
+  );
+  const network = fakeNetwork({ ...files, 'catalog.json': JSON.stringify({ packs: [entry], audioSources: [FEW] }) });
+  network.fallback = () => new Uint8Array(1000);
+  const { packs } = await renderScreen(<AudioDownloadsSection />, { network });
+  await press('Download audio');
+  await press(/A beginner/);
+  await press(/^Download .*Everything/);
+  expect(packState(packs.getState(), entry)?.status).toBe('ready');
 });
