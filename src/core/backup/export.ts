@@ -1,4 +1,5 @@
 import { onePerVerse } from '../records/favourites';
+import { draftNotes } from './draft-notes';
 import { writeBackup } from './own-format';
 import { storedState, type BackupStores } from './stores';
 
@@ -13,7 +14,7 @@ export async function exportBackup({ records, settings, bookmark }: BackupStores
   const readings = await records.notes.read((await records.notes.list()).map(({ key }) => key));
   const notes = readings.flatMap((reading) => (reading.status === 'read' ? [reading.value] : []));
   const contents = {
-    notes,
+    notes: [...notes, ...(await draftNotes(records))],
     favourites: onePerVerse(await records.favourites.list()),
     settings: await storedState(settings),
     bookmark: await storedState(bookmark),

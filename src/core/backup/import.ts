@@ -3,6 +3,7 @@ import { StorageFullError } from '../ports/errors';
 import { onePerVerse } from '../records/favourites';
 import type { StoredValue } from '../records/stored-value';
 import type { Contents } from './contents';
+import { draftNotes } from './draft-notes';
 import { mergeNotes } from './merge-notes';
 import { PLACES, sameJson } from './own-format';
 import { storedState, type BackupStores } from './stores';
@@ -26,7 +27,9 @@ function newPlaces(file: Partial<Bookmarks>, here: Bookmarks, isRestore: boolean
 export async function planImport({ records, ...stores }: BackupStores, file: Contents): Promise<ImportPlan> {
   const favourited = new Set((await records.favourites.list()).map(({ verseKey }) => verseKey));
   const favourites = onePerVerse(file.favourites).filter(({ verseKey }) => !favourited.has(verseKey));
-  const { notes, remarks } = await mergeNotes(records.notes, file.notes);
+  const drafts = await draftNotes(records);
+  const incoming = file.notes.filter((note) => !drafts.some(({ id, body }) => id === note.id && body === note.body));
+  const { notes, remarks } = await mergeNotes(records.notes, incoming);
   const isRestore = favourited.size + (await records.notes.list()).length === 0 && favourites.length + notes.length > 0;
   const settings = await storedState(stores.settings);
   return {

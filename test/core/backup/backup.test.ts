@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { BackupError } from '../../../src/core/backup/contents';
 import { exportBackup } from '../../../src/core/backup/export';
 import { planImport } from '../../../src/core/backup/import';
+import { derivedId } from '../../../src/core/backup/imported-notes';
 import { readFile } from '../../../src/core/backup/read-file';
 import { isBlank, noteKey } from '../../../src/core/records/note';
 import { VERSE_COUNT, verseAt } from '../../../src/quran/verse-key';
@@ -28,6 +29,18 @@ test('export, wipe and import gives equal records, and importing again changes n
   await importFile(fresh, await exported(old));
   await expectHarmlessAgain(fresh, await exported(old));
   expect(await fresh.restart().everything()).toEqual(await old.everything());
+});
+
+test('text that was never saved reaches a new device as notes, and is not doubled on the old one', async () => {
+  const [old, fresh] = [openDevice(), openDevice()];
+  await old.write('3:8', 'Saved');
+  const [saved] = await old.allNotes();
+  await old.records.drafts.keep({ ...saved, body: 'Being edited' });
+  await old.records.drafts.keep({ ...saved, id: derivedId('another'), body: 'Just begun', updatedAt: null });
+  await importFile(fresh, await exported(old));
+  expect((await fresh.allNotes()).map(({ body }) => body).sort()).toEqual(['Being edited', 'Just begun', 'Saved']);
+  await expectHarmlessAgain(fresh, await exported(old));
+  await expectHarmlessAgain(old, await exported(old));
 });
 
 test('any notes make the round trip', async () => {
