@@ -3,40 +3,50 @@ import {
   ENDS_WORD,
   FAMILY_BITS,
   FAMILY_OF,
+  GLIDE,
+  HELD,
   isVowel,
   SHARED,
   SOUND_MASK,
   SOUNDS,
 } from '../../src/core/search/sound/alphabet';
 import { GRAM, WINDOW, type SoundIndex } from '../../src/core/search/sound/sound-index';
-import { SHORT } from '../../src/quran/pronunciation/phonemes';
+import { isLong, isOneOf, SHORT } from '../../src/quran/pronunciation/phonemes';
 import { reciteVerse } from '../../src/quran/pronunciation/recite';
 import { plain } from '../../src/quran/pronunciation/symbols';
 
 const COUNTS_AS: Record<string, string> = { ...SHORT, y: 'i', w: 'u', ḥ: 'h' };
 
-function soundsOfVerse(text: string): number[] {
-  const bytes: number[] = [];
-  for (const word of reciteVerse(text)) {
-    const sounds = word.sounds
-      .map(({ phoneme }) => SOUNDS.indexOf(COUNTS_AS[plain(phoneme)] ?? plain(phoneme)))
-      .filter((sound) => sound >= 0)
-      .filter((sound, at, all) => sound !== all[at - 1]);
-    if (bytes.length > 0 && sounds.length > 1 && sounds[0] === (bytes[bytes.length - 1] & SOUND_MASK)) {
-      bytes[bytes.length - 1] |= SHARED;
-      sounds.shift();
-    }
-    bytes.push(...sounds);
-    bytes[bytes.length - 1] |= ENDS_WORD;
+function soundsOfWord(phonemes: readonly string[]): number[] {
+  const sounds: number[] = [];
+  for (const phoneme of phonemes) {
+    const sound = SOUNDS.indexOf(COUNTS_AS[phoneme] ?? phoneme);
+    if (sound < 0) continue;
+    const flags = (isLong(phoneme) ? HELD : 0) | (isOneOf('yw', phoneme) ? GLIDE : 0);
+    if (sounds.length > 0 && sound === (sounds[sounds.length - 1] & SOUND_MASK))
+      sounds[sounds.length - 1] |= flags | HELD;
+    else sounds.push(sound | flags);
   }
-  return bytes;
+  return sounds;
+}
+
+function soundsOfVerse(text: string): number[] {
+  const all: number[] = [];
+  for (const word of reciteVerse(text)) {
+    const sounds = soundsOfWord(word.sounds.map(({ phoneme }) => plain(phoneme)));
+    const shared = all.length > 0 && sounds.length > 1 && ((sounds[0] ^ all[all.length - 1]) & SOUND_MASK) === 0;
+    if (shared) all[all.length - 1] |= sounds[0] | SHARED | HELD;
+    all.push(...sounds.slice(shared ? 1 : 0));
+    all[all.length - 1] |= ENDS_WORD;
+  }
+  return all;
 }
 
 export function buildSoundIndex(texts: Iterable<string>): SoundIndex {
   const verses = Array.from(texts, soundsOfVerse);
   const verseStarts = new Uint32Array(verses.length + 1);
   verses.forEach((verse, at) => (verseStarts[at + 1] = verseStarts[at] + verse.length));
-  const sounds = Uint8Array.from(verses.flat());
+  const sounds = Uint16Array.from(verses.flat());
 
   const families = sounds.map((sound) => FAMILY_OF[sound & SOUND_MASK]);
   const grams: number[] = [];

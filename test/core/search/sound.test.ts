@@ -46,6 +46,24 @@ test.each(Object.keys(SCRIPTS))('words copied from the %s transliteration find t
   }
 });
 
+test.each([
+  ['a missing letter', (word) => word.slice(0, 2) + word.slice(3)],
+  ['two letters swapped', (word) => word[0] + word[2] + word[1] + word.slice(3)],
+])('three words with %s nearly always find their verse', async (_, mistype) => {
+  const texts = [...verses].filter((_, at) => at % 40 === 0);
+  let [asked, found] = [0, 0];
+  for (const [key, text] of texts) {
+    const words = textOfRuns(transliterate(notationOf(reciteVerse(text)), SCRIPTS.latin))
+      .split(' ')
+      .slice(1, 4);
+    if (words.length < 3 || words[1].length < 4 || keysOf((await ask(words.join(' '))).sound, 1)[0] !== key) continue;
+    asked++;
+    if (keysOf((await ask(`${words[0]} ${mistype(words[1])} ${words[2]}`)).sound, 3).includes(key)) found++;
+  }
+  expect(asked).toBeGreaterThan(50);
+  expect(found / asked).toBeGreaterThan(0.97);
+});
+
 test('a query may run on into the next verse', async () => {
   const latin = (key) => textOfRuns(transliterate(notationOf(reciteVerse(verses.get(key))), SCRIPTS.latin));
   expect((await ask(`${latin('112:1')} ${latin('112:2')}`)).sound.first(1)).toEqual([

@@ -35,9 +35,9 @@ export function align(
       if (other < cell) cell = other;
       other = above[at + 1] + drop;
       if (other < cell) cell = other;
-      if (fitted && before && before[sound] <= COST.likely && twoAbove[at - 1] + swap < cell)
+      if (fitted && before && before[sound] < COST.vowel && twoAbove[at - 1] + swap < cell)
         cell = twoAbove[at - 1] + swap;
-      fitted = cost <= COST.likely;
+      fitted = cost < COST.vowel;
       cells[at + 1] = cell;
       if (cell < least) least = cell;
     }

@@ -8,11 +8,11 @@ export const GRAM = 4;
 /** The index places a gram in a window of this many sounds. */
 export const WINDOW = 16;
 
-const FORMAT = 1;
+const FORMAT = 2;
 
 export interface SoundIndex {
-  /** The whole Quran as recited, a byte for each sound. */
-  sounds: Uint8Array;
+  /** The whole Quran as recited, a number for each sound. */
+  sounds: Uint16Array;
   verseStarts: Uint32Array;
   /** The windows that hold each gram. */
   windows: Postings;
