@@ -7,11 +7,15 @@ import { inSlices } from './slices';
 import { findSound } from './sound/find-sound';
 
 export const DEBOUNCE_MS = 250;
-/** The work starts half way through the pause, so that little but drawing is left at its end. */
-const HEAD_START_MS = DEBOUNCE_MS / 2;
+/** The work starts this far into the pause, so that little is left at its end. */
+const HEAD_START_MS = 80;
+/** Within the pause the sounds may take this long, which saves laying the rows out twice. */
+const SOUND_GRACE_MS = 50;
 
 /** Holds the results of the latest query, and null while it is blank. */
 export interface Search extends ReadableStore<Results | null> {
+  /** Results that are waiting for the debounce, so that a screen can get ready to show them. */
+  coming: ReadableStore<Results | null>;
   /** Gives results once the typing has paused. */
   type(request: Request): void;
   /** Searches now. */
@@ -22,18 +26,15 @@ export interface Search extends ReadableStore<Results | null> {
   start(): () => void;
 }
 
-/** `onComing` hears of results that are waiting for the debounce, and can load what drawing them will need. */
-export function createSearch(indexes: Indexes, clock: ClockPort, onComing?: (results: Results) => void): Search {
+export function createSearch(indexes: Indexes, clock: ClockPort): Search {
   const { setState, ...store } = createStore<Results | null>(() => null);
+  const { setState: setComing, ...coming } = createStore<Results | null>(() => null);
   let current: Request | undefined;
-  let wait: { cancels: (() => void)[]; results?: Results } | undefined;
+  /** What cancels the debounce's timers, while it lasts. */
+  let wait: (() => void)[] | undefined;
   let turn = 0;
 
-  function show(results: Results): void {
-    if (!wait) return setState(results, true);
-    wait.results = results;
-    onComing?.(results);
-  }
+  const show = (results: Results): void => (wait ? setComing : setState)(results, true);
 
   async function run(request: Request): Promise<void> {
     const mine = ++turn;
@@ -44,8 +45,8 @@ export function createSearch(indexes: Indexes, clock: ClockPort, onComing?: (res
     const { index, failed = false } = indexes.sound();
     const soFar = { ...results, pending: results.pending || !failed, failed: results.failed || failed };
     if (!index) return show(soFar);
-    // When the sounds take more than one slice, the rest is shown without them.
-    const cancel = clock.after(0, () => wanted() && show(soFar));
+    // When the sounds take long, the rest is shown without them.
+    const cancel = clock.after(wait ? SOUND_GRACE_MS : 0, () => wanted() && show(soFar));
     const isWords = results.translations.some(({ found }) => found.count > 0);
     const sound = await inSlices(clock, findSound(index, clipQuery(request.query), isWords), wanted);
     cancel();
@@ -58,9 +59,10 @@ export function createSearch(indexes: Indexes, clock: ClockPort, onComing?: (res
   }
 
   function stop(): void {
-    wait?.cancels.forEach((cancel) => cancel());
+    wait?.forEach((cancel) => cancel());
     current = wait = undefined;
     turn++;
+    setComing(null, true);
   }
 
   function submit(request: Request): void {
@@ -70,15 +72,16 @@ export function createSearch(indexes: Indexes, clock: ClockPort, onComing?: (res
   }
 
   function endWait(): void {
-    const results = wait?.results;
+    const results = coming.getState();
     wait = undefined;
     if (results) show(results);
+    setComing(null, true);
   }
 
   function type(request: Request): void {
     if (!request.query.trim()) return submit(request);
     stop();
-    wait = { cancels: [clock.after(HEAD_START_MS, () => begin(request)), clock.after(DEBOUNCE_MS, endWait)] };
+    wait = [clock.after(HEAD_START_MS, () => begin(request)), clock.after(DEBOUNCE_MS, endWait)];
   }
 
   function start(): () => void {
@@ -94,5 +97,5 @@ export function createSearch(indexes: Indexes, clock: ClockPort, onComing?: (res
     };
   }
 
-  return { ...store, type, submit, start, retry: () => current && submit(current) };
+  return { ...store, coming, type, submit, start, retry: () => current && submit(current) };
 }

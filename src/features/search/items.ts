@@ -15,9 +15,12 @@ export interface Group extends Found<Hit> {
 
 export type Item = Hit | { kind: 'heading' | 'more'; group: Group };
 
+/** How many further pages of each group have been asked for. */
+export type Pages = Readonly<Record<string, number>>;
+
 export const PAGE = 20;
 /** With several groups, each shows only its best few until asked. */
-export const FEW = 4;
+const FEW = 4;
 
 function groupOf<T>(title: Group['title'], { count, first }: Found<T>, toHit: (found: T) => Hit): Group {
   return {
@@ -52,8 +55,7 @@ export function groupsOf(
   ].filter(({ count }) => count > 0);
 }
 
-/** The list's rows, given how many further pages of each group have been asked for. */
-export const itemsOf = (groups: readonly Group[], pages: Readonly<Record<string, number>>): Item[] =>
+export const itemsOf = (groups: readonly Group[], pages: Pages): Item[] =>
   groups.flatMap((group): Item[] => {
     const limit = (groups.length === 1 ? PAGE : FEW) + PAGE * (pages[group.id] ?? 0);
     const more: Item[] = group.count > limit ? [{ kind: 'more', group }] : [];

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { createContext, memo, use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PackEntry } from '../../catalog/pack-entry';
@@ -25,10 +25,14 @@ import { useOpenPlace } from './use-open-place';
 
 const ARABIC_LINES = 2;
 
+/** False for rows that are laid out ahead of being seen. */
+export const OnShow = createContext(true);
+
 function VerseRow({ verseKey, children }: { verseKey: VerseKey; children: ReactNode }): ReactElement {
   const openVerse = useOpenVerse();
+  const presence = use(OnShow) ? { testID: `result-${verseKey}` } : { tabIndex: -1 as const };
   return (
-    <Touchable testID={`result-${verseKey}`} onPress={() => openVerse(verseKey)} style={styles.verse}>
+    <Touchable {...presence} onPress={() => openVerse(verseKey)} style={styles.verse}>
       <Text variant="label" color="primary">
         {useNames().reference(verseKey)}
       </Text>

@@ -1,9 +1,9 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useRef, type ComponentRef, type ReactElement } from 'react';
+import { memo, useRef, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import type { Results } from '../../core/search/results';
+import type { Results, Scope } from '../../core/search/results';
 import { sum } from '../../quran/numbers';
 import { Announcement } from '../../ui/announcement';
 import { IconButton } from '../../ui/button';
@@ -14,7 +14,6 @@ import { NotLoaded } from '../common/not-loaded';
 import { Screen } from '../common/screen';
 import { groupsOf } from './items';
 import { ResultList } from './result-list';
-import { Suggestions } from './suggestions';
 import { useSearch } from './use-search';
 
 const SCOPES = ['all', 'arabic', 'translation', 'surahs'] as const;
@@ -30,10 +29,24 @@ function Count({ results }: { results: Results | null }): ReactElement {
   );
 }
 
+const Scopes = memo(function Scopes({ scope, choose }: { scope: Scope; choose(scope: Scope): void }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.scopes}>
+      <Chips
+        label={t('search.scope')}
+        options={SCOPES.map((value) => ({ value, label: t(`search.scopes.${value}`) }))}
+        value={scope}
+        onChange={choose}
+      />
+    </View>
+  );
+});
+
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
   const field = useRef<ComponentRef<typeof TextInput>>(null);
-  const { query, scope, results, reload, type, choose, enter, again } = useSearch();
+  const { query, scope, results, coming, reload, type, choose, enter, again } = useSearch();
 
   function clear(): void {
     type('');
@@ -61,16 +74,12 @@ export function SearchScreen(): ReactElement {
           }
         />
       </View>
-      <View style={styles.scopes}>
-        <Chips
-          label={t('search.scope')}
-          options={SCOPES.map((value) => ({ value, label: t(`search.scopes.${value}`) }))}
-          value={scope}
-          onChange={choose}
-        />
-      </View>
-      {reload && <NotLoaded retry={reload} />}
-      {!reload && (results ? <ResultList results={results} onRetry={again} /> : <Suggestions onPick={type} />)}
+      <Scopes scope={scope} choose={choose} />
+      {reload ? (
+        <NotLoaded retry={reload} />
+      ) : (
+        <ResultList results={results} coming={coming} onPick={type} onRetry={again} />
+      )}
     </Screen>
   );
 }

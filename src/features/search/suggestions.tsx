@@ -2,9 +2,8 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Ear from 'lucide-react-native/icons/ear';
 import Hash from 'lucide-react-native/icons/hash';
 import Languages from 'lucide-react-native/icons/languages';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { useNames } from '../common/names';
@@ -13,7 +12,7 @@ import { DownloadPrompt } from './download-prompt';
 const YA_SIN = 36;
 
 /** What an empty search shows: a query of each kind, to tap. */
-export function Suggestions({ onPick }: { onPick(query: string): void }): ReactElement {
+export const Suggestions = memo(function Suggestions({ onPick }: { onPick(query: string): void }) {
   const { t } = useTranslation();
   const names = useNames();
   const examples = [
@@ -23,13 +22,13 @@ export function Suggestions({ onPick }: { onPick(query: string): void }): ReactE
     { icon: Hash, query: names.number('2:255'), detail: t('search.examples.reference') },
   ];
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <>
       <Section title={t('search.examples.title')}>
         {examples.map(({ icon, query, detail }) => (
           <Row key={detail} icon={icon} label={query} detail={detail} onPress={() => onPick(query)} />
         ))}
       </Section>
       <DownloadPrompt />
-    </ScrollView>
+    </>
   );
-}
+});

@@ -1,14 +1,15 @@
 import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState, useSyncExternalStore } from 'react';
-import type { Results, Scope } from '../../core/search/results';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { Scope } from '../../core/search/results';
 import type { TabRoutes } from '../common/routes';
+import { useServices } from '../common/services';
 import { useEngine } from './use-engine';
 import { useOpenPlace } from './use-open-place';
+import { useResults, type ShownAndComing } from './use-results';
 
-interface SearchControls {
+interface SearchControls extends ShownAndComing {
   query: string;
   scope: Scope;
-  results: Results | null;
   /** Set when the engine did not load. */
   reload?(): void;
   type(query: string): void;
@@ -18,30 +19,36 @@ interface SearchControls {
   enter(): void;
 }
 
-const never = () => () => {};
+/** Changing the link redraws the navigators, so it waits until the results are painted. */
+const LINK_AFTER_MS = 100;
 
 export function useSearch(): SearchControls {
   const navigation = useNavigation<NavigationProp<TabRoutes, 'Search'>>();
   const linked = useRoute<RouteProp<TabRoutes, 'Search'>>().params?.q;
+  const { clock } = useServices();
   const openPlace = useOpenPlace();
   const { search, findPlaces, retry } = useEngine();
   const [query, setQuery] = useState(linked ?? '');
   const [scope, setScope] = useState<Scope>('all');
-  const results = useSyncExternalStore(search?.subscribe ?? never, () => search?.getState() ?? null);
+  const { results, coming } = useResults(search);
   // A reference jumps once, when it has just been typed or linked to, and not while it is being erased.
   const mayJump = useRef(true);
+  const typed = useRef(query);
   const inLink = useRef(linked);
 
-  const submit = (change?: { scope: Scope }): void =>
-    findPlaces && search?.submit({ query, scope, findPlaces, ...change });
-  function type(text: string): void {
-    mayJump.current = !query.startsWith(text);
-    setQuery(text);
-    if (findPlaces) search?.type({ query: text, scope, findPlaces });
-  }
+  const submit = (): void => findPlaces && search?.submit({ query, scope, findPlaces });
+  // It stays the same from key to key, so that a key redraws the field alone.
+  const type = useCallback(
+    (text: string): void => {
+      mayJump.current = !typed.current.startsWith(text);
+      setQuery((typed.current = text));
+      if (findPlaces) search?.type({ query: text, scope, findPlaces });
+    },
+    [search, findPlaces, scope],
+  );
 
-  const onEngine = useEffectEvent(() => submit());
-  useEffect(() => onEngine(), [search, findPlaces]);
+  const searchNow = useEffectEvent(() => submit());
+  useEffect(() => searchNow(), [search, findPlaces, scope]);
 
   const onLink = useEffectEvent(() => {
     if (linked !== undefined && linked !== inLink.current && linked !== query) type(linked);
@@ -58,7 +65,10 @@ export function useSearch(): SearchControls {
       if (navigation.isFocused()) openPlace(results.jump);
     }
   });
-  useEffect(() => onResults(), [results, linked]);
+  useEffect(
+    () => (results?.jump ? onResults() : clock.after(LINK_AFTER_MS, () => onResults())),
+    [clock, results, linked],
+  );
 
   function enter(): void {
     mayJump.current = false;
@@ -68,10 +78,5 @@ export function useSearch(): SearchControls {
     if (place) openPlace(place);
   }
 
-  function choose(chosen: Scope): void {
-    setScope(chosen);
-    submit({ scope: chosen });
-  }
-
-  return { query, scope, results, reload: retry, type, choose, enter, again: search?.retry };
+  return { query, scope, results, coming, reload: retry, type, choose: setScope, enter, again: search?.retry };
 }

@@ -93,7 +93,10 @@ export function createPlaceFinder({ surahNames, unitWords }: Vocabulary): PlaceF
     const places = namedVerses
       .filter(({ names }) => names.some(isCalled))
       .map(({ key }): Place => ({ unit: 'verse', number: verseOf(key), key }));
-    const near = findSurahs(name && name !== query ? readName(name) : whole);
+    const asWhole = findSurahs(whole);
+    // A unit's word may be part of a name, as "para" is of the Indonesian "Para Nabi".
+    const near =
+      !name || name === query || asWhole[0]?.distance === DISTANCE.same ? asWhole : findSurahs(readName(name));
     return { places, surahs: near.map(({ surah, by }) => ({ ...placeOf('surah', surah)[0], by })), isReference: false };
   }
 

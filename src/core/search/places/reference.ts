@@ -12,12 +12,15 @@ const UNIT_WORDS: Record<Unit, string> = {
   page: 'page pg p صفحة الصفحة',
 };
 
+// Turkish Şûrâ is a surah's name, which without its cedilla would be the word "sura".
+const wordsIn = (text: string): string[] => foldWords(text.replace(/[şš](?=[uûū])/gi, 'sh'));
+
 /** The words for each unit in English, in Arabic and in the interface language. */
 export function unitsByWord(ownWords: Partial<Record<Unit, string>>): Map<string, Unit> {
   const units = Object.keys(UNIT_WORDS) as Unit[];
   return new Map(
     [UNIT_WORDS, ownWords].flatMap((words) =>
-      units.flatMap((unit) => foldWords(words[unit] ?? '').map((word) => [word, unit] as const)),
+      units.flatMap((unit) => wordsIn(words[unit] ?? '').map((word) => [word, unit] as const)),
     ),
   );
 }
@@ -49,7 +52,7 @@ export function readReference(query: string, unitOf: ReadonlyMap<string, Unit>):
   const name: string[] = [];
   let nameFirst = false;
   for (const token of text.match(TOKEN) ?? []) {
-    const word = foldWords(token).join('');
+    const word = wordsIn(token).join('');
     const unit = unitOf.get(word);
     if (/^\d/.test(token)) numbers.push(Number(token));
     else if (!word || ORDINAL_SIGNS.includes(word)) continue;
