@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { quranJsonVerses } from '../../dev/stand-in/packs';
-import { button, expectAtTop, expectPage, longPress, openApp, verseRow } from './support/app';
+import { button, distanceFromTop, expectAtTop, expectPage, longPress, openApp, verseRow } from './support/app';
 
 const english = quranJsonVerses('en');
 
@@ -42,6 +42,19 @@ test('scrolling through a tall verse leaves none of its lines undrawn', async ({
         ),
       )
       .toEqual([true, true]);
+  }
+});
+
+test('scrolling back from where a link opened moves evenly through the verses before it', async ({ page }) => {
+  await openApp(page, '/26/200');
+  await expectAtTop(page, '26:200');
+  await expect(verseRow(page, '26:199')).toBeAttached();
+  await page.mouse.move(200, 400);
+  for (let verse = 199; verse > 190; verse--) {
+    await expect(verseRow(page, `26:${verse}`)).toBeAttached();
+    await page.mouse.wheel(0, await distanceFromTop(page, `26:${verse}`));
+    await expect(page).toHaveURL(`/26/${verse}`);
+    await expectAtTop(page, `26:${verse}`);
   }
 });
 

@@ -11,6 +11,7 @@ export interface Hiding {
 export interface HidingStore extends ReadableStore<Hiding> {
   /** Hides every word, also those that had come back. */
   hideAll(): void;
+  hideAgain(verse: VerseKey): void;
   stop(): void;
   /** Brings back a verse's words up to this one, or all of them. */
   reveal(verse: VerseKey, word?: number): void;
@@ -33,6 +34,7 @@ export function createHiding(countWords: (verse: VerseKey) => Promise<number>): 
     ...store,
     reveal,
     hideAll: () => setState({ on: true, revealed: {} }),
+    hideAgain: (verse) => setState(({ revealed }) => ({ revealed: { ...revealed, [verse]: 0 } })),
     stop: () => setState({ on: false, revealed: {} }),
     async revealNext(unit, from) {
       let verse: VerseKey | undefined = from;

@@ -52,9 +52,12 @@ export function createPlace(
     cancelSettling = clock.after(SETTLE_MS, flush);
   }
 
-  const goTo: PlaceStore['goTo'] = (verse, view = store.getState().view) =>
-    move({ verse, view, jumps: store.getState().jumps + 1 });
   const isNear = (verse: VerseKey): boolean => verseIndex(verse) >= shown[0] && verseIndex(verse) <= shown[1];
+
+  function goTo(verse: VerseKey, view = store.getState().view): void {
+    if (!isNear(verse)) shown = [verse, verse].map(verseIndex);
+    move({ verse, view, jumps: store.getState().jumps + 1 });
+  }
 
   return {
     ...store,

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { partOfVerse } from '../../quran/mushaf/part';
+import type { PlayerState } from '../player/state';
 import type { ReadableStore } from '../records/stored-value';
 import type { Services } from '../services';
 import { createHiding, type HidingStore } from './hiding';
@@ -20,7 +21,7 @@ export function createReading(
   start: Omit<Place, 'jumps'>,
   onSettled: (place: Place) => void,
 ): Reading {
-  const { bookmark, clock, device, mushaf } = services;
+  const { bookmark, clock, device, mushaf, player } = services;
   const place = createPlace(start, clock, (settled) => {
     void bookmark.moveTo(settled.verse, settled.view);
     onSettled(settled);
@@ -28,7 +29,8 @@ export function createReading(
   const hiding = createHiding(
     async (verse) => (await mushaf.load(partOfVerse(verse))).verse(verse).filter(({ word }) => word).length,
   );
-  const { setState: setRecited, ...recited } = createStore<Recited>(() => ({}));
+  // What was playing before the reader came here is lit, but not gone to.
+  const { setState: setRecited, ...recited } = createStore<Recited>(() => ({ verse: player.getState().step?.verse }));
 
   function onRecited({ verse, word }: Recited): void {
     const before = recited.getState();
@@ -40,17 +42,23 @@ export function createReading(
     if (verse) place.follow(before.verse, verse);
   }
 
+  /** Each repeat tests the memory afresh. */
+  function onStep({ step }: PlayerState, { step: before }: PlayerState): void {
+    if (!step || !before || !hiding.getState().on) return;
+    if (step.pass > before.pass) hiding.hideAll();
+    else if (step.play > before.play) hiding.hideAgain(step.verse);
+  }
+
   return {
     place,
     hiding,
     recited,
     attend() {
       void bookmark.moveTo(place.getState().verse, place.getState().view);
-      // What was playing before the reader came here is lit, but not gone to.
-      setRecited({ verse: services.player.getState().step?.verse });
       let letSleep = device.keepAwake();
       const stops = [
         watchRecited(services, onRecited),
+        player.subscribe(onStep),
         device.onActiveChange((active) => {
           if (!active) return place.flush();
           // A browser drops the lock whenever its tab is hidden.

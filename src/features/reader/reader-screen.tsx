@@ -1,6 +1,6 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { lazy, memo, Suspense, useCallback, useEffect, useState, type ReactElement } from 'react';
+import { lazy, memo, Suspense, useCallback, useEffect, useState, type ComponentRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { createReading } from '../../core/reading/reading';
@@ -29,16 +29,20 @@ const ReaderBody = memo(function ReaderBody() {
   const [bare, setBare] = useState(false);
   const toggleBars = useCallback(() => setBare((was) => !was), []);
   const bars = !(bare && inMushaf);
-  // A browser forgets how far a covered screen was scrolled, so there the view opens afresh at its verse.
-  const drawn = useIsFocused() || Platform.OS !== 'web';
+  // In a browser, `onLayout` comes only after the first paint.
+  const measure = useCallback(
+    (view: ComponentRef<typeof View> | null) =>
+      void (view && onLayout({ nativeEvent: { layout: view.getBoundingClientRect() } })),
+    [onLayout],
+  );
   return (
     <Paper>
       <View style={!bars && styles.hidden}>
         <ReaderBar />
       </View>
       {!inMushaf && <TranslationNotice />}
-      <View testID="reader" onLayout={onLayout} style={styles.page}>
-        {size && drawn && (inMushaf ? <MushafPager {...size} onTap={toggleBars} /> : <VerseView {...size} />)}
+      <View testID="reader" ref={Platform.OS === 'web' ? measure : undefined} onLayout={onLayout} style={styles.page}>
+        {size && (inMushaf ? <MushafPager {...size} onTap={toggleBars} /> : <VerseView {...size} />)}
       </View>
       <HidingBar />
       {bars && <MiniPlayer />}

@@ -33,8 +33,8 @@ async function start(verse = '18:10', view = 'verse') {
     leave,
     saved: () => services.bookmark.getState().reading.verseKey,
     seek: (positionMs, speed) => player.position.setState({ positionMs, speed, readAt: ports.clock.now() }),
-    async recite(key, part = 'recitation') {
-      player.setState({ step: { verse: key, part }, source: { id: 'reciter' } });
+    async recite(key, part = 'recitation', counts = {}) {
+      player.setState({ step: { verse: key, part, play: 1, pass: 1, ...counts }, source: { id: 'reciter' } });
       for (let turn = 0; turn < 20; turn++) await settle();
     },
   };
@@ -103,6 +103,20 @@ describe('the recitation', () => {
     expect(place.getState().verse).toBe('18:50');
   });
 
+  test('is caught up with on coming back from another screen, unless that chose a verse', async () => {
+    const { place, recite, leave, attend } = await start();
+    await recite('18:10');
+    leave();
+    await recite('18:30');
+    const leaveAgain = attend();
+    expect(place.getState().verse).toBe('18:30');
+    leaveAgain();
+    await recite('18:31');
+    place.goTo('2:255');
+    attend();
+    expect(place.getState().verse).toBe('2:255');
+  });
+
   test.each([0.75, 1, 1.5])('lights each word on time at speed %d, and at once after a seek', async (speed) => {
     const { recited, clock, recite, seek } = await start('1:2');
     await recite('1:2');
@@ -134,6 +148,20 @@ describe('hidden words', () => {
     expect(['1:3', '1:5', '1:6'].map((key) => wordsShown(hiding.getState(), key))).toEqual([2, 1, 0]);
     hiding.stop();
     expect(wordsShown(hiding.getState(), '1:6')).toBe(Infinity);
+  });
+
+  test('are hidden again for each repeat', async () => {
+    const { hiding, recite, seek } = await start('1:2');
+    const shown = () => ['1:1', '1:2'].map((key) => wordsShown(hiding.getState(), key));
+    hiding.hideAll();
+    await recite('1:1');
+    await recite('1:2');
+    [4500, 0].forEach((position) => seek(position, 0));
+    expect(shown()).toEqual([Infinity, 4]);
+    await recite('1:2', 'recitation', { play: 2 });
+    expect(shown()).toEqual([Infinity, 0]);
+    await recite('1:1', 'recitation', { pass: 2 });
+    expect(shown()).toEqual([0, 0]);
   });
 
   test('come back as the reciter reaches them', async () => {

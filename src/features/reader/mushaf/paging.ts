@@ -50,6 +50,8 @@ export function createPaging(place: PlaceStore, { width, perSpread, onReached, o
     pagesOf,
     attach(attached) {
       list = attached;
+      // By itself, a list in a browser would go to its opening spread only some frames later.
+      show(shown);
       report();
       const unsubscribe = place.subscribe(({ jumps }, before) => {
         if (jumps === before.jumps || wanted() === shown) return;

@@ -27,7 +27,6 @@ export function createScrolling(place: PlaceStore, verses: readonly VerseKey[], 
   const offset = createStore(() => 0);
   let list: FlashListRef<VerseKey> | null = null;
   let held = true;
-  let seeking = false;
   let quiet = false;
   let cancelQuiet: (() => void) | undefined;
 
@@ -61,21 +60,11 @@ export function createScrolling(place: PlaceStore, verses: readonly VerseKey[], 
     const { verse } = place.getState();
     // The first verse comes with its surah's title.
     const top = verse === verses[0] ? 0 : topOf(verse);
-    if (!held || seeking || top === undefined) return;
+    if (!held || top === undefined) return;
     awaitQuiet();
     list?.scrollToOffset({ offset: top, animated: false });
     offset.setState(top);
     reportShown();
-  }
-
-  async function jump(verse: VerseKey): Promise<void> {
-    held = seeking = true;
-    await list?.scrollToIndex({
-      index: verseOf(verse) - 1,
-      viewOffset: verse === verses[0] ? -list.getFirstItemOffset() : 0,
-    });
-    seeking = false;
-    hold();
   }
 
   return {
@@ -85,7 +74,11 @@ export function createScrolling(place: PlaceStore, verses: readonly VerseKey[], 
     attach(attached) {
       list = attached;
       const unsubscribe = place.subscribe(({ verse, jumps }, before) => {
-        if (jumps !== before.jumps && verses.includes(verse)) void jump(verse);
+        if (jumps === before.jumps || !verses.includes(verse)) return;
+        held = true;
+        awaitQuiet();
+        // In a task of its own, since the one that moved the place may be starting the next verse's sound.
+        clock.after(0, hold);
       });
       return () => {
         unsubscribe();
@@ -100,7 +93,7 @@ export function createScrolling(place: PlaceStore, verses: readonly VerseKey[], 
       if (!list) return;
       const strayed = Math.abs(y - offset.getState()) > 1;
       offset.setState(y);
-      if (held && (seeking || !strayed)) return;
+      if (held && !strayed) return;
       if (held && !quiet) return hold();
       held = false;
       place.scrolled(verseAt(y + READING_LINE));

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { surahOf, verseOf, versesOfSurah } from '../../../quran/verse-key';
+import { surahOf, verseOf, versesOfSurah, type VerseKey } from '../../../quran/verse-key';
 import { ListCell } from '../../../ui/list-cell';
 import { useTheme } from '../../../ui/theme';
 import { COLUMN_WIDTH, space } from '../../../ui/tokens';
@@ -30,6 +30,8 @@ function SurahList({ surah, width, height }: Size & { surah: number }): ReactEle
   const painted = useAfter(!!mushaf && !waiting, 200);
   if (!mushaf || waiting) return <NotLoaded retry={retry} />;
 
+  // The list guesses heights by type. With a type of their own, earlier rows do not shift as the opening one is measured.
+  const isEarlier = (verse: VerseKey): boolean => verseOf(verse) < verseOf(opening);
   const textWidth = Math.min(width, COLUMN_WIDTH) - 2 * space.lg;
   return (
     <View
@@ -43,9 +45,14 @@ function SurahList({ surah, width, height }: Size & { surah: number }): ReactEle
         testID="verse-list"
         data={verses}
         keyExtractor={String}
-        renderItem={({ item }) => (
-          <VerseRow verse={item} width={textWidth} screenHeight={height} scrolling={scrolling} />
-        )}
+        getItemType={(verse) => String(isEarlier(verse))}
+        renderItem={({ item }) =>
+          !painted && isEarlier(item) ? (
+            <View style={styles.unmeasured} />
+          ) : (
+            <VerseRow verse={item} width={textWidth} screenHeight={height} scrolling={scrolling} />
+          )
+        }
         ListHeaderComponent={<SurahStart {...{ mushaf, surah }} width={textWidth} />}
         ListFooterComponent={<SurahEnd surah={surah} />}
         initialScrollIndex={verseOf(opening) - 1 || undefined}
@@ -72,4 +79,8 @@ export function VerseView({ width, height }: Size): ReactElement {
   return <SurahList key={[surah, width, language, rows].join()} {...{ surah, width, height }} />;
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // The list's own first guess.
+  unmeasured: { height: 200 },
+});
