@@ -16,6 +16,12 @@ function sortCells(list: Element): void {
   cells[fixed].after(...cells.slice(fixed + 1));
 }
 
+const BEFORE_TAB: object = {
+  onKeyDownCapture({ key, currentTarget }: KeyboardEvent) {
+    if (key === 'Tab') sortCells((currentTarget as Element).parentElement as Element);
+  },
+};
+
 /**
  * A FlashList's `CellRendererComponent`. The list reuses cells in any order, while Tab and a browser's screen reader go
  * by the order in the document. So cells are put in order at once for a keyboard, and otherwise when scrolling rests.
@@ -31,5 +37,5 @@ export function ListCell({
     clearTimeout(timers.get(list));
     timers.set(list, setTimeout(sortCells, list.querySelector(':focus-visible') ? 0 : AT_REST_MS, list));
   }, [index, ref]);
-  return <View ref={ref} {...props} />;
+  return <View ref={ref} {...BEFORE_TAB} {...props} />;
 }

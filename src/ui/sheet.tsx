@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button';
 import { DirectionView } from './direction';
-import { Text } from './text';
+import { Text, Title } from './text';
 import { makeStyles, useTheme } from './theme';
 import { radius, space } from './tokens';
 
@@ -19,12 +19,21 @@ interface SheetProps {
   tall?: boolean;
 }
 
+/** Tells a sheet that one nested in it has opened or closed. */
+const Cover = createContext<(covered: boolean) => void>(() => {});
+
 /** A panel over the bottom of the screen, open while it is mounted. */
 export function Sheet({ title, onClose, children, footer, tall }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { direction } = useTheme();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  const [covered, setCovered] = useState(false);
+  const coverOuter = useContext(Cover);
+  useEffect(() => {
+    coverOuter(true);
+    return () => coverOuter(false);
+  }, [coverOuter]);
   return (
     // Not animated: iOS refuses to present a modal while another is still leaving, and one sheet often leads to the next.
     <Modal
@@ -33,6 +42,8 @@ export function Sheet({ title, onClose, children, footer, tall }: SheetProps): R
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
+      // A phone hides a covered modal from screen readers by itself.
+      aria-hidden={covered && Platform.OS === 'web'}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top + space.xxl }]}>
@@ -43,9 +54,7 @@ export function Sheet({ title, onClose, children, footer, tall }: SheetProps): R
           style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>
-            <Text role="heading" aria-level={1} variant="title" style={styles.title}>
-              {title}
-            </Text>
+            <Title style={styles.title}>{title}</Title>
             <IconButton icon={X} color="inkSoft" label={t('common.close')} onPress={onClose} />
           </View>
           <ScrollView
@@ -54,7 +63,7 @@ export function Sheet({ title, onClose, children, footer, tall }: SheetProps): R
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            {children}
+            <Cover value={setCovered}>{children}</Cover>
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </DirectionView>

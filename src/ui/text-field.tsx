@@ -6,6 +6,7 @@ import { Text } from './text';
 import { textSize } from './text-props';
 import { makeStyles, useTheme } from './theme';
 import { radius, space, TOUCH_TARGET, typeScale } from './tokens';
+import { useCramped } from './use-cramped';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -16,9 +17,11 @@ interface TextFieldProps extends TextInputProps {
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
-export function TextField({ label, icon, error, trailing, style, ...props }: TextFieldProps): ReactElement {
+export function TextField({ label, icon: wanted, error, trailing, style, ...props }: TextFieldProps): ReactElement {
   const { colors, dark } = useTheme();
   const styles = useStyles();
+  // A placeholder cannot wrap.
+  const icon = useCramped() ? undefined : wanted;
   return (
     <View style={styles.field}>
       {!icon && (

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './button';
-import { Text } from './text';
+import { Title } from './text';
 import { space } from './tokens';
 
 export interface TopBarProps {
@@ -19,13 +19,7 @@ export function TopBar({ title, actions, onBack }: TopBarProps): ReactElement {
     <View style={styles.bar}>
       {onBack && <IconButton icon={ArrowLeft} directional label={t('common.back')} onPress={onBack} />}
       <View style={[styles.title, !onBack && styles.first]}>
-        {typeof title === 'string' ? (
-          <Text role="heading" aria-level={1} variant="title" color="primary">
-            {title}
-          </Text>
-        ) : (
-          title
-        )}
+        {typeof title === 'string' ? <Title color="primary">{title}</Title> : title}
       </View>
       {actions}
     </View>

@@ -1,27 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PackEntry } from '../../catalog/pack-entry';
-import { ScriptText, Text } from '../../ui/text';
+import { EnglishCaption, ScriptText, Text } from '../../ui/text';
 import { space, typeScale } from '../../ui/tokens';
 import { authorOf, titleOf } from './pack-names';
 
-/** A pack's language and author, then one fact such as its size. Each is a text of its own, so directions never mix. */
+/** A pack's language, a tafsir's title, the author and one fact. Each is a text of its own, so directions never mix. */
 export function PackLabel({ entry, fact }: { entry: PackEntry; fact: string }): ReactElement {
   const { name, englishName, language, direction } = titleOf(entry);
-  const inEnglish = (text: string) =>
-    text !== name && (
-      <ScriptText
-        language="en"
-        direction="ltr"
-        align="layout"
-        size={typeScale.caption}
-        leading={1.4}
-        color="inkSoft"
-        style={styles.text}
-      >
-        {text}
-      </ScriptText>
-    );
+  const inEnglish = (text: string) => text !== name && <EnglishCaption style={styles.text}>{text}</EnglishCaption>;
   return (
     <>
       <View style={styles.line}>
@@ -36,6 +23,11 @@ export function PackLabel({ entry, fact }: { entry: PackEntry; fact: string }): 
         </ScriptText>
         {inEnglish(englishName)}
       </View>
+      {entry.kind === 'tafsir' && entry.label !== name && (
+        <ScriptText language={language} direction={direction} align="layout">
+          {entry.label}
+        </ScriptText>
+      )}
       <View style={[styles.line, styles.apart]}>
         {inEnglish(authorOf(entry))}
         <Text variant="caption" color="inkSoft" style={styles.text}>

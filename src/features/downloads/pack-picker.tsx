@@ -1,4 +1,3 @@
-import Search from 'lucide-react-native/icons/search';
 import { Fragment, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
@@ -6,11 +5,11 @@ import type { PackEntry, PackKind } from '../../catalog/pack-entry';
 import { packsIn, regionalForm } from '../../core/downloads/languages';
 import { heldPacks, packsOfKind, wireBytes } from '../../core/downloads/pack-state';
 import { EmptyState } from '../../ui/empty-state';
+import { FilterField } from '../../ui/filter-field';
 import { Spinner } from '../../ui/progress';
 import { ChoiceRow, Row } from '../../ui/row';
 import { Divider, Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { TextField } from '../../ui/text-field';
 import { space } from '../../ui/tokens';
 import { useServices } from '../common/services';
 import { PackLabel } from './pack-label';
@@ -106,15 +105,7 @@ export function PackPicker({ kind, hint, reassurance, inline, ...choosing }: Pac
 
   return (
     <>
-      <View style={styles.filter}>
-        <TextField
-          icon={Search}
-          label={t('settings.filterLanguages')}
-          value={query}
-          onChangeText={setQuery}
-          autoCorrect={false}
-        />
-      </View>
+      <FilterField label={t('settings.filterLanguages')} value={query} onChangeText={setQuery} />
       {items.length === 0 && <Row label={t('settings.noLanguage')} />}
       {inline ? (
         <>
@@ -141,6 +132,5 @@ export function PackPicker({ kind, hint, reassurance, inline, ...choosing }: Pac
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
-  filter: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   note: { paddingHorizontal: space.lg, paddingTop: space.sm },
 });

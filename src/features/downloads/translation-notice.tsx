@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { findPack, STATUS_AFTER } from '../../core/downloads/pack-state';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/row';
@@ -16,21 +16,26 @@ import { PackStatus } from './pack-status';
 import { useCatalog } from './use-catalog';
 import { usePack, usePackState } from './use-pack';
 
+const USUAL_HEIGHT = 120;
+
 function Notice({ name, children }: { name?: string; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigate();
+  const { height } = useWindowDimensions();
   const styles = useStyles();
   return (
-    <View style={styles.notice}>
-      <View style={column}>
-        <Row
-          label={<Text variant="label">{joinFacts(t, t('downloads.translation'), name)}</Text>}
-          chevron
-          onPress={() => navigate('Translations')}
-        />
-        {children}
-      </View>
-    </View>
+    // In large text, two notices would otherwise leave no room for the verses.
+    <ScrollView
+      style={[styles.notice, { maxHeight: Math.max(height / 4, USUAL_HEIGHT) }]}
+      contentContainerStyle={column}
+    >
+      <Row
+        label={<Text variant="label">{joinFacts(t, t('downloads.translation'), name)}</Text>}
+        chevron
+        onPress={() => navigate('Translations')}
+      />
+      {children}
+    </ScrollView>
   );
 }
 
@@ -77,5 +82,10 @@ export function TranslationNotice(): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  notice: { backgroundColor: colors.surface, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.line },
+  notice: {
+    flexGrow: 0,
+    backgroundColor: colors.surface,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.line,
+  },
 }));

@@ -10,6 +10,7 @@ import { Ornamented } from '../../ui/ornaments/ornamented';
 import { Text } from '../../ui/text';
 import { makeStyles } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
+import { useCramped } from '../../ui/use-cramped';
 import { Touchable } from '../../ui/touchable';
 import { useSize } from '../../ui/use-size';
 import { joinFacts, useNames } from '../common/names';
@@ -22,6 +23,7 @@ export function ContinueCard({ place }: { place: Bookmark | null }): ReactElemen
   const names = useNames();
   const openVerse = useOpenVerse();
   const styles = useStyles();
+  const cramped = useCramped();
   const [size, onLayout] = useSize();
   return (
     <Touchable
@@ -49,7 +51,7 @@ export function ContinueCard({ place }: { place: Bookmark | null }): ReactElemen
               : t('quran.verses', { count: 7 })}
           </Text>
         </View>
-        <Medallion size={84} color="gilt" />
+        {!cramped && <Medallion size={84} color="gilt" />}
       </View>
       <View onLayout={onLayout} style={styles.band}>
         {size && <Ornamented composition={band} width={size.width} height={BAND_HEIGHT} color="gilt" />}

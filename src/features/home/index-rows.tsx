@@ -7,22 +7,25 @@ import { firstVerseOfSurah } from '../../quran/verse-key';
 import { NumberBadge } from '../../ui/ornaments/medallion';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
+import { useCramped } from '../../ui/use-cramped';
 import { joinFacts, useNames } from '../common/names';
 import { useOpenVerse } from '../common/routes';
 import { Mark } from '../search/mark';
 import { SurahName } from '../verse/surah-title';
 
 export const SurahRow = memo(function SurahRow({ id, marked }: { id: number; marked?: 'name' | 'meaning' }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const names = useNames();
   const openVerse = useOpenVerse();
-  const { nameArabic, revelation, verseCount } = surahById(id);
+  const cramped = useCramped();
+  const { revelation, verseCount } = surahById(id);
   const [name, meaning] = [names.surah(id), names.meaning(id)];
   const page = (
     <Text variant="caption" color="inkSoft">
       {t('quran.pageNumber', { number: PAGES.of(firstVerseOfSurah(id)) })}
     </Text>
   );
+  const aside = i18n.language === 'ar' ? page : <SurahName surah={id} />;
   return (
     <Row
       leading={<NumberBadge number={names.number(id)} />}
@@ -37,9 +40,10 @@ export const SurahRow = memo(function SurahRow({ id, marked }: { id: number; mar
           <Text variant="caption" color="inkSoft">
             {joinFacts(t, t(`quran.${revelation}`), t('quran.verses', { count: verseCount }))}
           </Text>
+          {cramped && aside}
         </View>
       }
-      trailing={name === nameArabic ? page : <SurahName surah={id} />}
+      trailing={!cramped && aside}
       onPress={() => openVerse(firstVerseOfSurah(id))}
     />
   );

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,13 +7,14 @@ import type { Draft } from '../../core/records/drafts';
 import { isBlank, isTooLong, NOTE_LIMIT, noteLength } from '../../core/records/note';
 import type { NoteEditor } from '../../core/records/note-editor';
 import { failureOf } from '../../core/records/saving';
-import { Button } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { textSize } from '../../ui/text-props';
 import { useTheme } from '../../ui/theme';
 import { space, typeScale } from '../../ui/tokens';
+import { useCramped } from '../../ui/use-cramped';
 import { useNames } from '../common/names';
 import { useNavigate } from '../common/routes';
 import { Screen } from '../common/screen';
@@ -56,8 +58,11 @@ export function NoteForm({ editor }: { editor: NoteEditor }): ReactElement {
     else setStep('asking');
   }
 
-  const saveButton = (
-    <Button label={t('common.save')} disabled={step === 'storing' || tooLong} onPress={save} style={styles.save} />
+  const saving = { label: t('common.save'), disabled: step === 'storing' || tooLong, onPress: save };
+  const saveButton = useCramped() ? (
+    <IconButton {...saving} icon={Check} color="primary" size={32} />
+  ) : (
+    <Button {...saving} style={styles.save} />
   );
   return (
     <Screen title={names.reference(draft.verseKey)} actions={saveButton} scroll>

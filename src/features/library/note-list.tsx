@@ -1,17 +1,14 @@
-import Search from 'lucide-react-native/icons/search';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Draft } from '../../core/records/drafts';
 import type { Entry } from '../../core/records/entry';
 import { noteIdOf } from '../../core/records/note';
 import type { Undo } from '../../core/records/shelf';
 import { EmptyState } from '../../ui/empty-state';
+import { FilterField } from '../../ui/filter-field';
 import { Spinner } from '../../ui/progress';
 import { Divider } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { TextField } from '../../ui/text-field';
-import { space } from '../../ui/tokens';
 import { useNavigate } from '../common/routes';
 import { useServices } from '../common/services';
 import { EmptyList } from './empty-list';
@@ -91,16 +88,7 @@ export function NoteList({ order, onOrder }: Ordering): ReactElement {
   }
   const header = (
     <>
-      <View style={styles.filter}>
-        <TextField
-          icon={Search}
-          label={t('library.filter')}
-          value={query}
-          onChangeText={setQuery}
-          inputMode="search"
-          autoCorrect={false}
-        />
-      </View>
+      <FilterField label={t('library.filter')} value={query} onChangeText={setQuery} />
       <ListHeader count={isDone ? t('library.noteCount', { count: matches.length }) : ''} {...{ order, onOrder }} />
       {!query && drafts.map((draft) => <DraftRow key={draft.id} draft={draft} />)}
     </>
@@ -108,5 +96,3 @@ export function NoteList({ order, onOrder }: Ordering): ReactElement {
   const noMatch = query && matches.length === 0 ? <EmptyState title={t('library.noMatch')} /> : undefined;
   return <EntryList entries={matches} row={NoteRow} header={header} footer={isDone ? noMatch : <Spinner />} />;
 }
-
-const styles = StyleSheet.create({ filter: { paddingHorizontal: space.lg, paddingTop: space.md } });

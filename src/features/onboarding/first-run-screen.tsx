@@ -1,11 +1,13 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { Button } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { Medallion } from '../../ui/ornaments/medallion';
-import { Text } from '../../ui/text';
+import { Text, Title } from '../../ui/text';
 import { makeStyles } from '../../ui/theme';
 import { column, radius, space } from '../../ui/tokens';
+import { useCramped } from '../../ui/use-cramped';
 import { useNavigate } from '../common/routes';
 import { Paper } from '../common/screen';
 import { useServices } from '../common/services';
@@ -31,6 +33,7 @@ export function FirstRunScreen(): ReactElement {
   const { settings } = useServices();
   const navigation = useNavigate();
   const styles = useStyles();
+  const cramped = useCramped();
   const [step, setStep] = useState(0);
   const last = step === STEPS.length - 1;
 
@@ -49,25 +52,27 @@ export function FirstRunScreen(): ReactElement {
     else setStep(step + 1);
   }
 
+  const back = { label: t('common.back'), onPress: () => setStep(step - 1) };
   return (
     <Paper>
       <KeyboardAvoidingView behavior="padding" style={[column, styles.fill]}>
-        <View style={styles.header}>
+        <View style={[styles.header, cramped && styles.banner]}>
           <View style={styles.fill}>
             <Text variant="caption" color="gilt">
               {t('firstRun.step', { step: step + 1, steps: STEPS.length })}
             </Text>
-            <Text role="heading" aria-level={1} accessibilityLiveRegion="polite" variant="title" color="onPanel">
+            <Title accessibilityLiveRegion="polite" color="onPanel">
               {t(STEPS[step].title)}
-            </Text>
+            </Title>
           </View>
-          <Medallion size={72} color="gilt" />
+          {!cramped && <Medallion size={72} color="gilt" />}
         </View>
         <View key={step} style={styles.fill}>
           {STEPS[step].content}
         </View>
         <View style={styles.footer}>
-          {step > 0 && <Button kind="quiet" label={t('common.back')} onPress={() => setStep(step - 1)} />}
+          {step > 0 &&
+            (cramped ? <IconButton icon={ArrowLeft} directional {...back} /> : <Button kind="quiet" {...back} />)}
           <Button label={t(last ? 'firstRun.finish' : 'firstRun.next')} onPress={next} style={styles.next} />
         </View>
       </KeyboardAvoidingView>
@@ -82,10 +87,12 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     gap: space.md,
     margin: space.lg,
+    marginBottom: space.sm,
     padding: space.lg,
     borderRadius: radius.control,
     backgroundColor: colors.panel,
   },
+  banner: { margin: 0, paddingVertical: space.sm, borderRadius: 0 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -95,5 +102,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.line,
   },
-  next: { flexGrow: 1 },
+  next: { flexGrow: 1, flexBasis: 160 },
 }));

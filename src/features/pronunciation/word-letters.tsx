@@ -7,6 +7,7 @@ import { DirectionView } from '../../ui/direction';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { space, typeScale } from '../../ui/tokens';
+import { useCramped } from '../../ui/use-cramped';
 import { ArabicLetter } from './arabic-letter';
 import { SoundText } from './sound-text';
 import { useRecited, type WordPlace } from './use-recited';
@@ -16,6 +17,7 @@ import { useScript } from './use-transliteration';
 export function WordLetters({ verseKey, word }: WordPlace): ReactElement | null {
   const { t } = useTranslation();
   const script = useScript();
+  const width = useCramped() ? '50%' : '25%';
   const words = useRecited(verseKey);
   const recited = words[word - 1];
   if (!recited) return null;
@@ -23,7 +25,7 @@ export function WordLetters({ verseKey, word }: WordPlace): ReactElement | null 
     <Section title={t('pronunciation.letters')}>
       <DirectionView direction="rtl" role="list" style={styles.letters}>
         {spellOut(recited, words[word - 2]).map(({ letter, name, sound }, index) => (
-          <View key={index} accessible role="listitem" style={styles.letter}>
+          <View key={index} accessible role="listitem" style={[styles.letter, { width }]}>
             <ArabicLetter>{letter}</ArabicLetter>
             {sound ? (
               <SoundText script={script} align="center" color="primary" style={styles.sound}>
@@ -46,7 +48,7 @@ export function WordLetters({ verseKey, word }: WordPlace): ReactElement | null 
 
 const styles = StyleSheet.create({
   letters: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, paddingHorizontal: space.md },
-  letter: { width: '25%', paddingHorizontal: space.xs },
+  letter: { paddingHorizontal: space.xs },
   sound: { fontWeight: '600' },
   silent: { paddingVertical: space.xs },
 });

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
-import { ScriptText } from '../../ui/text';
-import { typeScale } from '../../ui/tokens';
+import { EnglishCaption } from '../../ui/text';
 import { Screen } from '../common/screen';
 
 /** Names and licences, which stay as their owners write them in every language. */
@@ -37,18 +36,7 @@ export function AboutScreen(): ReactElement {
           <Row
             key={url}
             label={t(`about.${what}`)}
-            detail={
-              <ScriptText
-                language="en"
-                direction="ltr"
-                align="layout"
-                size={typeScale.caption}
-                leading={1.4}
-                color="inkSoft"
-              >
-                {credit}
-              </ScriptText>
-            }
+            detail={<EnglishCaption>{credit}</EnglishCaption>}
             chevron
             onPress={() => void Linking.openURL(url)}
           />

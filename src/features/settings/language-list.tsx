@@ -1,13 +1,12 @@
-import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { fold } from '../../core/search/text/fold';
 import { LANGUAGES } from '../../i18n/languages';
+import { FilterField } from '../../ui/filter-field';
 import { ChoiceRow, Row } from '../../ui/row';
-import { ScriptText } from '../../ui/text';
-import { TextField } from '../../ui/text-field';
-import { space, typeScale } from '../../ui/tokens';
+import { EnglishCaption, ScriptText } from '../../ui/text';
+import { typeScale } from '../../ui/tokens';
 import { useServices } from '../common/services';
 
 /** The interface's languages. Choosing one changes the interface at once. */
@@ -22,15 +21,7 @@ export function LanguageList(): ReactElement {
   const shown = ordered.filter(({ name, englishName }) => fold(`${name} ${englishName}`).includes(fold(filter)));
   return (
     <>
-      <View style={styles.filter}>
-        <TextField
-          icon={Search}
-          label={t('settings.filterLanguages')}
-          value={filter}
-          onChangeText={setFilter}
-          autoCorrect={false}
-        />
-      </View>
+      <FilterField label={t('settings.filterLanguages')} value={filter} onChangeText={setFilter} />
       <ScrollView keyboardShouldPersistTaps="handled">
         {shown.length === 0 && <Row label={t('settings.noLanguage')} />}
         <View role="radiogroup" aria-label={t('settings.language')}>
@@ -44,20 +35,7 @@ export function LanguageList(): ReactElement {
                   {name}
                 </ScriptText>
               }
-              detail={
-                name !== englishName && (
-                  <ScriptText
-                    language="en"
-                    direction="ltr"
-                    align="layout"
-                    size={typeScale.caption}
-                    leading={1.3}
-                    color="inkSoft"
-                  >
-                    {englishName}
-                  </ScriptText>
-                )
-              }
+              detail={name !== englishName && <EnglishCaption>{englishName}</EnglishCaption>}
             />
           ))}
         </View>
@@ -65,5 +43,3 @@ export function LanguageList(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ filter: { paddingHorizontal: space.lg, paddingBottom: space.sm } });

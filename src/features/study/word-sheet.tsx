@@ -95,5 +95,11 @@ export function WordSheet({ verse, word, onMove, onOpenVerse, onClose }: WordShe
 const styles = StyleSheet.create({
   word: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: space.xs },
   facts: { paddingHorizontal: space.lg },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.sm, paddingTop: space.md },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingVertical: space.md,
+  },
 });

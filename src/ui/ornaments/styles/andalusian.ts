@@ -1,5 +1,5 @@
 import type { Ornament } from '../figure';
-import { around, curve, polar, polygon, regular, star, times, turn, type Point, type Shape } from '../geometry';
+import { around, curve, polar, polygon, regular, times, turn, type Point, type Shape } from '../geometry';
 
 /** A star of straps that pass over and under each other in turn, with a gap wherever one goes under. */
 function interlace(points: number, skip: number, radius: number, width: number): Shape {
