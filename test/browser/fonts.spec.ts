@@ -1,10 +1,10 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect } from '@playwright/test';
 import { writeFileSync } from 'node:fs';
 import { closeServer, createServer } from '../../backend/serve/server';
 import { readSettings } from '../../backend/serve/settings';
 import { quranJsonVerses } from '../../dev/stand-in/packs';
 import { runNode } from '../../tools/run-node';
-import { expectNothingCutOff } from './support/access';
+import { expectNothingCutOff, fontsDrawn } from './support/access';
 import { expectAtTop, openApp, verseRow } from './support/app';
 
 const URDU = quranJsonVerses('ur');
@@ -23,16 +23,6 @@ const test = base.extend({
     await closeServer(server, 0);
   },
 });
-
-/** What the browser really drew with, which a style cannot tell. */
-async function fontsDrawn(page: Page, selector: string) {
-  const devtools = await page.context().newCDPSession(page);
-  const { root } = await devtools.send('DOM.getDocument');
-  await devtools.send('CSS.enable');
-  const { nodeId } = await devtools.send('DOM.querySelector', { nodeId: root.nodeId, selector });
-  const { fonts } = nodeId ? await devtools.send('CSS.getPlatformFontsForNode', { nodeId }) : { fonts: [] };
-  return fonts.map(({ familyName, isCustomFont }) => ({ familyName, isCustomFont }));
-}
 
 /** Runs in the page. Lists the words whose ink would leave the text's box from its first line, last line or an edge. */
 function wordsOutside(text: HTMLElement, words: string[]) {
