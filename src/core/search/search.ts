@@ -8,7 +8,7 @@ import { findSound } from './sound/find-sound';
 
 export const DEBOUNCE_MS = 250;
 /** The work starts this far into the pause, so that little is left at its end. */
-const HEAD_START_MS = 80;
+const HEAD_START_MS = 50;
 /** Within the pause the sounds may take this long, which saves laying the rows out twice. */
 const SOUND_GRACE_MS = 50;
 
@@ -47,8 +47,9 @@ export function createSearch(indexes: Indexes, clock: ClockPort): Search {
     if (!index) return show(soFar);
     // When the sounds take long, the rest is shown without them.
     const cancel = clock.after(wait ? SOUND_GRACE_MS : 0, () => wanted() && show(soFar));
-    const isWords = results.translations.some(({ found }) => found.count > 0);
-    const sound = await inSlices(clock, findSound(index, clipQuery(request.query), isWords), wanted);
+    const mayBeAnswered =
+      results.pending || results.places.length > 0 || results.translations.some(({ found }) => found.count > 0);
+    const sound = await inSlices(clock, findSound(index, clipQuery(request.query), mayBeAnswered), wanted);
     cancel();
     if (sound && wanted()) show({ ...results, sound });
   }

@@ -1,10 +1,11 @@
-import { Fragment, memo, useMemo } from 'react';
+import { Fragment, memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Results } from '../../core/search/results';
 import { useSettings } from '../common/services';
 import { Between, ItemRow } from './item-row';
-import { groupsOf, itemsOf, type Group, type Item, type Pages } from './items';
+import { askedOf, groupsOf, itemsOf, NO_PAGES, type Group, type Item, type Pages } from './items';
 import { OnShow } from './result-rows';
+import { useComingResults, type ResultStore } from './use-results';
 
 /** About what each takes, in points. */
 const HEIGHTS = { bars: 220, heading: 50, more: 50, place: 70, translation: 140, arabic: 130, sound: 190 };
@@ -39,11 +40,7 @@ const Rows = memo(function Rows({ results, pages, onMore }: RowsProps) {
   ));
 });
 
-/**
- * The rows that fill the screen. They are laid out unseen during the debounce, so that its end has only to show them.
- * A list lays new rows out in several passes, so these stand outside it.
- */
-export const FirstScreen = memo(function FirstScreen({ onShow, ...rows }: RowsProps & { onShow: boolean }) {
+const FirstScreen = memo(function FirstScreen({ onShow, ...rows }: RowsProps & { onShow: boolean }) {
   return (
     <View collapsable={false} aria-hidden={!onShow} style={!onShow && styles.unseen}>
       <OnShow value={onShow}>
@@ -52,6 +49,33 @@ export const FirstScreen = memo(function FirstScreen({ onShow, ...rows }: RowsPr
     </View>
   );
 });
+
+interface FirstScreensProps extends Pick<RowsProps, 'onMore'> {
+  results: Results | null;
+  coming?: ResultStore;
+  /** By `askedOf`. */
+  opened: Record<string, Pages>;
+}
+
+/**
+ * The rows that fill the screen. They are laid out unseen during the debounce, so that its end has only to show them.
+ * A list lays new rows out in several passes, so these stand outside it.
+ */
+export function FirstScreens({ results, coming, opened, onMore }: FirstScreensProps): ReactNode {
+  const next = useComingResults(coming);
+  return (askedOf(next) === askedOf(results) ? [results] : [results, next]).map(
+    (of) =>
+      of && (
+        <FirstScreen
+          key={askedOf(of)}
+          results={of}
+          pages={opened[askedOf(of)] ?? NO_PAGES}
+          onMore={onMore}
+          onShow={of === results}
+        />
+      ),
+  );
+}
 
 const styles = StyleSheet.create({
   unseen: { position: 'absolute', bottom: '100%', width: '100%', opacity: 0, pointerEvents: 'none' },

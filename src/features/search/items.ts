@@ -17,10 +17,14 @@ export type Item = Hit | { kind: 'heading' | 'more'; group: Group };
 
 /** How many further pages of each group have been asked for. */
 export type Pages = Readonly<Record<string, number>>;
+export const NO_PAGES: Pages = {};
+
+/** The same for all the results of one search, as more of them come in. */
+export const askedOf = (results: Results | null): string => (results ? `${results.scope} ${results.query}` : '');
 
 export const PAGE = 20;
 /** With several groups, each shows only its best few until asked. */
-const FEW = 4;
+export const FEW = 4;
 
 function groupOf<T>(title: Group['title'], { count, first }: Found<T>, toHit: (found: T) => Hit): Group {
   return {

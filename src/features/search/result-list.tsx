@@ -7,18 +7,15 @@ import { EmptyState } from '../../ui/empty-state';
 import { ListCell } from '../../ui/list-cell';
 import { NotLoaded } from '../common/not-loaded';
 import { DownloadPrompt } from './download-prompt';
-import { FirstScreen, useItems } from './first-screen';
+import { FirstScreens, useItems } from './first-screen';
 import { Between, ItemRow } from './item-row';
-import type { Group, Item, Pages } from './items';
+import { askedOf, NO_PAGES, type Group, type Item, type Pages } from './items';
 import { Suggestions } from './suggestions';
 import { useRest } from './use-rest';
-import type { ShownAndComing } from './use-results';
+import type { ResultStore } from './use-results';
 
-const NO_PAGES: Pages = {};
 // On the web any scroll counts as a drag, so going to the top of new results would take the focus from the field.
 const DISMISS = Platform.OS === 'web' ? 'none' : 'on-drag';
-
-const askedOf = (results: Results | null): string => (results ? `${results.scope} ${results.query}` : '');
 
 function Footer({ results, empty, onRetry }: { results: Results; empty: boolean; onRetry?(): void }): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +31,9 @@ function Footer({ results, empty, onRetry }: { results: Results; empty: boolean;
   );
 }
 
-interface ResultListProps extends ShownAndComing {
+interface ResultListProps {
+  results: Results | null;
+  coming?: ResultStore;
   /** Takes one of the suggestions, which stand in for a blank query's results. */
   onPick(query: string): void;
   onRetry?(): void;
@@ -53,20 +52,10 @@ export const ResultList = memo(function ResultList({ results, coming, onPick, on
   const { groups, items, first } = useItems(results, opened[asked] ?? NO_PAGES);
   const rest = useRest(items, first, asked);
 
-  const firstScreen = (of: Results | null): ReactElement | null =>
-    of && (
-      <FirstScreen
-        key={askedOf(of)}
-        results={of}
-        pages={opened[askedOf(of)] ?? NO_PAGES}
-        onMore={showMore}
-        onShow={of === results}
-      />
-    );
   const header = (
     <>
       {!results && <Suggestions onPick={onPick} />}
-      {(askedOf(coming) === asked ? [results] : [results, coming]).map(firstScreen)}
+      <FirstScreens results={results} coming={coming} opened={opened} onMore={showMore} />
     </>
   );
   const isWhole = results && first + rest.length === items.length;

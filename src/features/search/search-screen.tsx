@@ -18,7 +18,7 @@ import { useSearch } from './use-search';
 
 const SCOPES = ['all', 'arabic', 'translation', 'surahs'] as const;
 
-function Count({ results }: { results: Results | null }): ReactElement {
+const Count = memo(function Count({ results }: { results: Results | null }) {
   const { t } = useTranslation();
   const count = results && sum(groupsOf(results, []).map((group) => group.count));
   const text = count === null ? '' : t('search.results', { count });
@@ -27,7 +27,7 @@ function Count({ results }: { results: Results | null }): ReactElement {
       {results?.pending ? t('search.searching') : text}
     </Announcement>
   );
-}
+});
 
 const Scopes = memo(function Scopes({ scope, choose }: { scope: Scope; choose(scope: Scope): void }) {
   const { t } = useTranslation();

@@ -1,22 +1,30 @@
 import { startTransition, useEffect, useState } from 'react';
+import type { ReadableStore } from '../../core/records/stored-value';
 import type { Results } from '../../core/search/results';
-import type { Search } from '../../core/search/search';
+import { partOfVerse } from '../../quran/mushaf/part';
+import { useServices } from '../common/services';
+import { FEW } from './items';
 
-export interface ShownAndComing {
-  results: Results | null;
-  /** Found, and waiting for the debounce. */
-  coming: Results | null;
+export type ResultStore = ReadableStore<Results | null>;
+
+/** Follows results in transitions, which React draws a slice at a time and drops for a key. A store's hook would block. */
+export function useResults(store: ResultStore | undefined): Results | null {
+  const [results, setResults] = useState<Results | null>(null);
+  useEffect(() => store?.subscribe((next) => startTransition(() => setResults(next))), [store]);
+  return results;
 }
 
-/** Follows a search in transitions, which React draws a slice at a time and drops for a key. A store's hook would block. */
-export function useResults(search: Search | undefined): ShownAndComing {
-  const [state, setState] = useState<ShownAndComing>({ results: null, coming: null });
-  useEffect(() => {
-    if (!search) return;
-    const follow = (): void =>
-      startTransition(() => setState({ results: search.getState(), coming: search.coming.getState() }));
-    const stops = [search.subscribe(follow), search.coming.subscribe(follow)];
-    return () => stops.forEach((stop) => stop());
-  }, [search]);
-  return state;
+/** The same, with a head start on their outlines. Each row still asks for its own. */
+export function useComingResults(store: ResultStore | undefined): Results | null {
+  const { mushaf } = useServices();
+  useEffect(
+    () =>
+      store?.subscribe((coming) =>
+        (coming ? [coming.arabic, coming.sound] : [])
+          .flatMap((found) => found.first(FEW))
+          .forEach(({ key }) => mushaf.load(partOfVerse(key)).catch(() => {})),
+      ),
+    [store, mushaf],
+  );
+  return useResults(store);
 }

@@ -1,15 +1,17 @@
 import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { Scope } from '../../core/search/results';
+import type { Results, Scope } from '../../core/search/results';
 import type { TabRoutes } from '../common/routes';
 import { useServices } from '../common/services';
 import { useEngine } from './use-engine';
 import { useOpenPlace } from './use-open-place';
-import { useResults, type ShownAndComing } from './use-results';
+import { useResults, type ResultStore } from './use-results';
 
-interface SearchControls extends ShownAndComing {
+interface SearchControls {
   query: string;
   scope: Scope;
+  results: Results | null;
+  coming?: ResultStore;
   /** Set when the engine did not load. */
   reload?(): void;
   type(query: string): void;
@@ -30,7 +32,7 @@ export function useSearch(): SearchControls {
   const { search, findPlaces, retry } = useEngine();
   const [query, setQuery] = useState(linked ?? '');
   const [scope, setScope] = useState<Scope>('all');
-  const { results, coming } = useResults(search);
+  const results = useResults(search);
   // A reference jumps once, when it has just been typed or linked to, and not while it is being erased.
   const mayJump = useRef(true);
   const typed = useRef(query);
@@ -78,5 +80,15 @@ export function useSearch(): SearchControls {
     if (place) openPlace(place);
   }
 
-  return { query, scope, results, coming, reload: retry, type, choose: setScope, enter, again: search?.retry };
+  return {
+    query,
+    scope,
+    results,
+    coming: search?.coming,
+    reload: retry,
+    type,
+    choose: setScope,
+    enter,
+    again: search?.retry,
+  };
 }

@@ -71,6 +71,10 @@ test('a query may run on into the next verse', async () => {
   ]);
 });
 
+test('the name of a verse brings no others that only sound like it', async () => {
+  expect(await ask('ayatul kursi')).toMatchObject({ places: [{ key: '2:255' }], sound: { count: 0 } });
+});
+
 test('words of a translation seldom bring verses that only sound like them', async () => {
   const english = quranJsonVerses('en');
   const askWithEnglish = searchBundled(english);
