@@ -34,6 +34,13 @@ test('keys and buttons turn pages, and stop at both covers', async ({ page }) =>
   await expect(button(page, 'Previous page')).toBeDisabled();
 });
 
+test('no turn is lost when keys come faster than pages are drawn', async ({ page }) => {
+  await openApp(page, '/page/100');
+  await expectPage(page, 100);
+  for (let turn = 0; turn < 20; turn++) await page.keyboard.press('ArrowLeft');
+  await expectPage(page, 120);
+});
+
 test('a tap hides and shows the bars, and all fifteen lines stay in view', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openApp(page, '/page/3');

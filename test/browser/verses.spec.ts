@@ -58,6 +58,13 @@ test('scrolling back from where a link opened moves evenly through the verses be
   }
 });
 
+test('a surah’s last verse stays in view when its translation arrives late', async ({ page }) => {
+  await page.route('**/translations/**', (route) => setTimeout(() => route.continue(), 2500));
+  await openApp(page, '/1/7', { translationIds: ['en-saheeh'], transSize: 28 });
+  await expect(verseRow(page, '1:7')).toContainText(english['1:7']);
+  await expect(verseRow(page, '1:7')).toBeInViewport({ ratio: 0.9 });
+});
+
 test('a link opens at once on a first visit, and brings the translation in the device’s language', async ({ page }) => {
   await page.goto('/2/255');
   await expect(verseRow(page, '2:255')).toContainText(english['2:255']);

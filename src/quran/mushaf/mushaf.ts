@@ -26,5 +26,6 @@ export function createMushaf(read: ReadPiece): Pieces<Mushaf> {
       draw,
     };
   };
-  return createPieces(loadPart);
+  // A screen of search results may draw from as many pieces as it has rows.
+  return createPieces(loadPart, 6);
 }

@@ -3,6 +3,10 @@ import { parse, type PathCommand } from 'opentype.js';
 /** SVG path data for a glyph whose origin is at x, y. Units are the font's, with y running down from the baseline. */
 export type DrawGlyph = (glyph: number, x: number, y: number) => string;
 
+/** The 286 verse markers have more commands than this, and together outweigh all the letters, so few are kept. */
+const INTRICATE = 300;
+const INTRICATE_KEPT = 48;
+
 interface Outline {
   x: number;
   y: number;
@@ -42,11 +46,14 @@ function toOutline(commands: readonly PathCommand[]): Outline {
 export function readOutlines(font: Uint8Array): DrawGlyph {
   const { glyphs } = parse(font.slice().buffer, { lowMemory: true });
   const outlines: (Outline | undefined)[] = [];
+  const intricate: number[] = [];
 
   function read(glyph: number): Outline {
     const { commands } = glyphs.get(glyph).path;
     // The library's own copy is many times the size of ours. In low-memory mode it reads an emptied slot again if asked.
     glyphs.push(glyph, undefined as never);
+    if (commands.length > INTRICATE && intricate.push(glyph) > INTRICATE_KEPT)
+      outlines[intricate.shift() as number] = undefined;
     return toOutline(commands);
   }
 

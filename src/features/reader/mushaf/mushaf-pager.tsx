@@ -29,7 +29,7 @@ function Spreads({
   const { place } = useReader();
   const [reached, setReached] = useState<number>();
   // The next page is drawn already, so nothing that a turn changes need hold up its paint.
-  const [{ spreads, opening, pagesOf, attach, onScroll, turn }] = useState(() =>
+  const [{ spreads, opening, pagesOf, attach, onDrawn, onScroll, turn }] = useState(() =>
     createPaging(place, { width, perSpread, onLeap, onReached: (spread) => startTransition(() => setReached(spread)) }),
   );
   const current = reached ?? opening;
@@ -45,7 +45,7 @@ function Spreads({
         data={spreads}
         keyExtractor={String}
         renderItem={({ item }) => (
-          <View style={[styles.spread, { width }]}>
+          <View ref={() => onDrawn(item)} style={[styles.spread, { width }]}>
             {pagesOf(item).map((page) => (
               <MushafPage key={page} {...{ page, height, onTap }} width={pageWidth} current={item === current} />
             ))}

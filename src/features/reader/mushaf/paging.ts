@@ -10,6 +10,8 @@ export interface Paging {
   opening: number;
   pagesOf(spread: number): number[];
   attach(list: FlatList<number> | null): () => void;
+  /** A spread is in the list until the returned function is called. */
+  onDrawn(spread: number): () => void;
   onScroll(offset: number): void;
   turn(by: number): void;
 }
@@ -28,6 +30,7 @@ export function createPaging(place: PlaceStore, { width, perSpread, onReached, o
   const offsetOf = (spread: number): number => (count - spread) * width;
   const wanted = (): number => Math.ceil(PAGES.of(place.getState().verse) / perSpread);
   let list: FlatList<number> | null = null;
+  const drawn = new Set<number>();
   let shown = wanted();
   // Until the list has scrolled to its opening spread, it reports the last page of the book.
   let opened = shown === count;
@@ -55,7 +58,7 @@ export function createPaging(place: PlaceStore, { width, perSpread, onReached, o
       report();
       const unsubscribe = place.subscribe(({ jumps }, before) => {
         if (jumps === before.jumps || wanted() === shown) return;
-        if (Math.abs(wanted() - shown) > 1) return onLeap();
+        if (!drawn.has(wanted())) return onLeap();
         show(wanted());
         report();
       });
@@ -63,6 +66,10 @@ export function createPaging(place: PlaceStore, { width, perSpread, onReached, o
         unsubscribe();
         list = null;
       };
+    },
+    onDrawn(spread) {
+      drawn.add(spread);
+      return () => void drawn.delete(spread);
     },
     onScroll(offset) {
       // A browser sends one last event, at offset 0, after the list has gone.
@@ -75,9 +82,10 @@ export function createPaging(place: PlaceStore, { width, perSpread, onReached, o
       }
     },
     turn(by) {
-      if (shown + by < 1 || shown + by > count) return;
-      show(shown + by);
-      report();
+      const to = wanted() + by;
+      if (to < 1 || to > count) return;
+      place.scrolled();
+      place.goTo(PAGES.firstVerse(pagesOf(to)[0]));
     },
   };
 }
