@@ -1,7 +1,7 @@
 import { expect, test, type Locator, type Page } from '@playwright/test';
 import { LANGUAGES } from '../../src/i18n/languages';
-import { cutOffTexts, expectNothingCutOff, fontsDrawn } from './support/access';
-import { expectAtTop, openApp, verseRow } from './support/app';
+import { cutOffTexts, expectAccessible, expectNothingCutOff, fontsDrawn } from './support/access';
+import { button, expectAtTop, openApp, verseRow } from './support/app';
 import { TOURS } from './support/screens';
 import { stringsOf } from './support/strings';
 import { checkTours, enlargeText } from './support/tour-checks';
@@ -23,6 +23,12 @@ test('the cut-off check finds text that sticks out, is shortened or is clipped',
   }
   await text.evaluate((element) => element.removeAttribute('style'));
   await expectNothingCutOff(page);
+});
+
+test('axe finds a control without a name', async ({ page }) => {
+  await openApp(page, '/settings/about');
+  await button(page, 'Back').evaluate((element) => element.removeAttribute('aria-label'));
+  await expect(expectAccessible(page)).rejects.toThrow('button-name');
 });
 
 test('text follows the browser’s text size', async ({ page }) => {
