@@ -1,4 +1,4 @@
-import { createContext, memo, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, memo, use, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PackEntry } from '../../catalog/pack-entry';
@@ -18,6 +18,7 @@ import { PackText } from '../downloads/pack-text';
 import { PartRow, SurahRow } from '../home/index-rows';
 import { SoundText } from '../pronunciation/sound-text';
 import { useScript, useSounds } from '../pronunciation/use-transliteration';
+import { useMushaf } from '../verse/use-mushaf';
 import { VerseArabic } from '../verse/verse-arabic';
 import { excerpt } from './excerpt';
 import { Mark } from './mark';
@@ -72,9 +73,12 @@ function Sounds({ hit }: { hit: ArabicHit }): ReactElement {
 }
 
 export const ArabicRow = memo(function ArabicRow({ hit, bySound }: { hit: ArabicHit; bySound: boolean }) {
+  // Outlines that arrive together would otherwise all be drawn in one task.
+  const { value, retry } = useMushaf(hit.key);
+  const arrived = useDeferredValue(!!(value ?? retry));
   return (
     <VerseRow verseKey={hit.key}>
-      <VerseArabic verseKey={hit.key} marked={hit.words} maxLines={ARABIC_LINES} />
+      {arrived && <VerseArabic verseKey={hit.key} marked={hit.words} maxLines={ARABIC_LINES} />}
       {bySound && <Sounds hit={hit} />}
     </VerseRow>
   );
