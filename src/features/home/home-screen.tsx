@@ -1,4 +1,4 @@
-import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import BookmarkIcon from 'lucide-react-native/icons/bookmark';
 import Languages from 'lucide-react-native/icons/languages';
@@ -52,7 +52,7 @@ function Places(): ReactElement {
   const navigation = useNavigate();
   const openVerse = useOpenVerse();
   const { reading, marked } = useStore(useServices().bookmark);
-  const settled = useAfter(true, 300);
+  const settled = useAfter(useIsFocused(), 300);
   const onboarded = useSettings((settings) => settings.onboarded);
   return (
     <>

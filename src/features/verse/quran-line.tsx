@@ -1,12 +1,12 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
 import { EM, INK_ABOVE, INK_BELOW, INK_BESIDE } from '../../quran/mushaf/metrics';
 import type { DrawGlyph } from '../../quran/mushaf/outlines';
 import { linePaths, type Paint } from '../../quran/mushaf/paths';
 import type { PlacedToken, SetLine } from '../../quran/mushaf/typeset';
 import type { ColorRole } from '../../ui/palettes';
 import { useTheme } from '../../ui/theme';
+import { Ink } from './ink';
 
 /** Line height of reflowed Quran text, as a multiple of its size. */
 export const QURAN_LEADING = 2;
@@ -27,34 +27,31 @@ export const boxStyle = (box: LineBox): { width: number; height: number } => ({
 });
 
 const INK_HEIGHT = INK_ABOVE + INK_BELOW;
+const FLOATING = { position: 'absolute', pointerEvents: 'none' } as const;
 
 /**
  * A line's outlines, in one Svg because Android draws each into a bitmap of its own size. The Svg overhangs the line's
  * box so that no mark is clipped. Like `Behind`, it belongs in a left-to-right view of `boxStyle`.
  */
-export const LineInk = memo(function LineInk({ draw, paint, ...box }: LineBox & { draw: DrawGlyph; paint: Paint }) {
-  const { line, size, height } = box;
+export const LineInk = memo(function LineInk({
+  draw,
+  paint,
+  line,
+  size,
+  height,
+}: LineBox & { draw: DrawGlyph; paint: Paint }) {
   const paths = useMemo(() => linePaths(line.tokens, draw, paint), [line, draw, paint]);
   const inkWidth = line.width + 2 * INK_BESIDE;
-  const frame = { width: inkWidth * unitOf(box), height: (INK_HEIGHT * size) / EM };
-  return (
-    <View style={[styles.floating, frame, { left: -INK_BESIDE * unitOf(box), top: (height - frame.height) / 2 }]}>
-      <Svg
-        {...HIDDEN}
-        width="100%"
-        height="100%"
-        viewBox={`${-INK_BESIDE} ${-INK_ABOVE} ${inkWidth} ${INK_HEIGHT}`}
-        preserveAspectRatio="none"
-      >
-        {paths.map(([color, data], index) => (
-          <Path key={index} d={data} fill={color} />
-        ))}
-      </Svg>
-    </View>
-  );
+  const [unit, inkHeight] = [unitOf({ line, size }), (INK_HEIGHT * size) / EM];
+  const frame = {
+    ...FLOATING,
+    left: -INK_BESIDE * unit,
+    top: (height - inkHeight) / 2,
+    width: inkWidth * unit,
+    height: inkHeight,
+  };
+  return <Ink frame={frame} viewBox={`${-INK_BESIDE} ${-INK_ABOVE} ${inkWidth} ${INK_HEIGHT}`} paths={paths} />;
 });
-
-const HIDDEN = Platform.OS === 'web' ? { 'aria-hidden': true } : {};
 
 /** A tint behind a run of a line's tokens. It is a view of its own, so moving it redraws no outline. */
 export function Behind({
@@ -67,10 +64,9 @@ export function Behind({
   const left = tokens[tokens.length - 1].left - box.line.gap / 2;
   const right = tokens[0].left + tokens[0].width + box.line.gap / 2;
   const place = { left: left * unitOf(box), width: (right - left) * unitOf(box), backgroundColor: colors[color] };
-  return <View testID={`quran-${color}`} style={[styles.floating, styles.tint, place]} />;
+  return <View testID={`quran-${color}`} style={[styles.tint, place]} />;
 }
 
 const styles = StyleSheet.create({
-  floating: { position: 'absolute', pointerEvents: 'none' },
-  tint: { top: 1, bottom: 1, borderRadius: 4 },
+  tint: { ...FLOATING, top: 1, bottom: 1, borderRadius: 4 },
 });

@@ -19,7 +19,8 @@ import type { Size } from '../../../ui/use-size';
 import { Basmala, SurahTitle } from '../../verse/surah-title';
 import { isNear, roughly } from '../near';
 import { useReader } from '../reader-context';
-import { ReaderLine, TOUCH_ONLY } from '../reader-line';
+import { ReaderLine } from '../reader-line';
+import { TOUCH_ONLY, TouchedLines } from '../touched-lines';
 import { PageVerses } from './page-verses';
 
 /** The frame of the opening pages, as its height over its width. */
@@ -83,23 +84,29 @@ export function PageText({
 
   const text = (
     <View style={{ width: fit.width }}>
-      {rows.map((row, index) =>
-        row.kind === 'text' && isNear(index * rowHeight, scrolled, height) ? (
-          <ReaderLine key={index} line={row.line} height={rowHeight} draw={mushaf.draw} {...{ size, paint, onTap }} />
-        ) : (
-          <View key={index} aria-hidden style={[styles.centred, { height: rowHeight }]}>
-            {row.kind === 'header' && (
-              <SurahTitle
-                mushaf={mushaf}
-                surah={row.surah}
-                width={fit.width}
-                height={Math.min(rowHeight - 2, fit.width / 7.5)}
-              />
-            )}
-            {row.kind === 'basmala' && <Basmala mushaf={mushaf} surah={row.surah} size={size} width={fit.width} />}
-          </View>
-        ),
-      )}
+      <TouchedLines
+        lines={rows.map((row) => (row.kind === 'text' ? row.line : undefined))}
+        height={rowHeight}
+        {...{ size, onTap }}
+      >
+        {rows.map((row, index) =>
+          row.kind === 'text' && isNear(index * rowHeight, scrolled, height) ? (
+            <ReaderLine key={index} line={row.line} height={rowHeight} draw={mushaf.draw} {...{ size, paint }} />
+          ) : (
+            <View key={index} aria-hidden style={[styles.centred, { height: rowHeight }]}>
+              {row.kind === 'header' && (
+                <SurahTitle
+                  mushaf={mushaf}
+                  surah={row.surah}
+                  width={fit.width}
+                  height={Math.min(rowHeight - 2, fit.width / 7.5)}
+                />
+              )}
+              {row.kind === 'basmala' && <Basmala mushaf={mushaf} surah={row.surah} size={size} width={fit.width} />}
+            </View>
+          ),
+        )}
+      </TouchedLines>
       {current && <PageVerses rows={rows} fit={fit} />}
     </View>
   );

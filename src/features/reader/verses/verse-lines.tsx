@@ -7,6 +7,7 @@ import { QURAN_LEADING } from '../../verse/quran-line';
 import { spokenAs } from '../../verse/spoken';
 import { useVerseText } from '../../verse/use-mushaf';
 import { ReaderLine } from '../reader-line';
+import { TouchedLines } from '../touched-lines';
 import { useNear, type ArabicProps } from './use-near';
 
 export function VerseLines(props: ArabicProps): ReactElement {
@@ -16,13 +17,15 @@ export function VerseLines(props: ArabicProps): ReactElement {
   const isNear = useNear(props, lines.length * height);
   return (
     <DirectionView direction="ltr" {...spokenAs(useVerseText(verse))}>
-      {lines.map((line, index) =>
-        isNear(index * height) ? (
-          <ReaderLine key={index} {...{ line, size, height, paint, onTap }} draw={mushaf.draw} />
-        ) : (
-          <View key={index} style={{ height }} />
-        ),
-      )}
+      <TouchedLines {...{ lines, size, height, onTap }}>
+        {lines.map((line, index) =>
+          isNear(index * height) ? (
+            <ReaderLine key={index} {...{ line, size, height, paint }} draw={mushaf.draw} />
+          ) : (
+            <View key={index} style={{ height }} />
+          ),
+        )}
+      </TouchedLines>
     </DirectionView>
   );
 }

@@ -20,7 +20,7 @@ import { VerseMarks } from '../../library/verse-marks';
 import { Transliteration } from '../../pronunciation/transliteration';
 import { useDrawable } from '../../verse/use-mushaf';
 import { useReader } from '../reader-context';
-import { TOUCH_ONLY } from '../reader-line';
+import { TOUCH_ONLY } from '../touched-lines';
 import type { RowPlace } from './use-near';
 import { VerseLines } from './verse-lines';
 import { WordByWord } from './word-by-word';

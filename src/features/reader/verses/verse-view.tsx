@@ -17,6 +17,8 @@ import { createScrolling } from './scrolling';
 import { SurahEnd, SurahStart } from './surah-ends';
 import { VerseRow } from './verse-row';
 
+const MOST_ROWS_SHOWN = 12;
+
 function SurahList({ surah, width, height }: Size & { surah: number }): ReactElement {
   const { clock } = useServices();
   const { place } = useReader();
@@ -54,7 +56,9 @@ function SurahList({ surah, width, height }: Size & { surah: number }): ReactEle
           )
         }
         ListHeaderComponent={<SurahStart {...{ mushaf, surah }} width={textWidth} />}
-        ListFooterComponent={<SurahEnd surah={surah} />}
+        ListFooterComponent={
+          painted || verses.length - verseOf(opening) < MOST_ROWS_SHOWN ? <SurahEnd surah={surah} /> : null
+        }
         initialScrollIndex={verseOf(opening) - 1 || undefined}
         // Rows off the screen wait until those on it have been painted.
         drawDistance={painted ? height / 2 : 0}

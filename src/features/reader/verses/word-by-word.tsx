@@ -18,6 +18,7 @@ import { spokenAs } from '../../verse/spoken';
 import { useVerseText } from '../../verse/use-mushaf';
 import { useReader } from '../reader-context';
 import { ReaderLine } from '../reader-line';
+import { TouchedLines } from '../touched-lines';
 import { useNear, type ArabicProps } from './use-near';
 
 /** The glosses' size beside the translation's, and their greatest width in ems. */
@@ -57,7 +58,9 @@ export function WordByWord(props: ArabicProps): ReactElement {
             style={boxStyle({ line, size, height })}
           >
             {isNear((blockHeight * index) / cells.length) && (
-              <ReaderLine {...{ line, size, height, paint, onTap }} draw={mushaf.draw} />
+              <TouchedLines lines={[line]} {...{ size, height, onTap }}>
+                <ReaderLine {...{ line, size, height, paint }} draw={mushaf.draw} />
+              </TouchedLines>
             )}
           </View>
           <View style={{ maxWidth: glossSize * GLOSS.width }}>
