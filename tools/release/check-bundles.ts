@@ -11,9 +11,13 @@ interface ExportMetadata {
   fileMetadata: Record<string, { bundle: string; assets: { path: string }[] }>;
 }
 
-function sizeOf(folder: string, paths: string[]): string {
+const BUDGET_MB = { bytecode: 5, assets: 7 };
+
+function sizeOf(folder: string, paths: string[], what: keyof typeof BUDGET_MB): string {
   const files = [...new Set(paths)].map((path) => readFileSync(join(folder, path)));
   const megabytes = (parts: Buffer[]): string => (parts.reduce((sum, { length }) => sum + length, 0) / 1e6).toFixed(2);
+  if (Number(megabytes(files)) > BUDGET_MB[what])
+    throw new Error(`A phone's ${what} would take ${megabytes(files)} MB, over the budget of ${BUDGET_MB[what]}.`);
   return `${megabytes(files)} MB (${megabytes(files.map((file) => gzipSync(file)))} gzipped)`;
 }
 
@@ -32,7 +36,9 @@ runCommand(async () => {
     }
     for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {
       const assetPaths = assets.map(({ path }) => path);
-      console.log(`${platform}: Hermes bytecode ${sizeOf(folder, [bundle])}, assets ${sizeOf(folder, assetPaths)}`);
+      console.log(
+        `${platform}: Hermes bytecode ${sizeOf(folder, [bundle], 'bytecode')}, assets ${sizeOf(folder, assetPaths, 'assets')}`,
+      );
     }
   } finally {
     rmSync(folder, { recursive: true, force: true });
