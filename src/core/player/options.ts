@@ -55,7 +55,6 @@ export const OptionsSchema = v.object({
 export type Count = v.InferOutput<typeof CountSchema>;
 export type Repeat = v.InferOutput<typeof RepeatSchema>;
 export type Voices = v.InferOutput<typeof VoicesSchema>;
-export type SleepTimer = v.InferOutput<typeof SleepTimerSchema>;
 export type Options = v.InferOutput<typeof OptionsSchema>;
 export type Voice = 'recitation' | 'meaning';
 
