@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { expectAccessible, expectNothingCutOff } from './support/access';
 import { button, openApp, verseRow } from './support/app';
+import { controlConnection } from './support/connection';
 
 const PACK = '/translations/en-saheeh/v1.json';
 const CONTENT = /\/translations\/.+\.json|catalog\.json/;
@@ -40,17 +41,19 @@ test('without the backend, the cached catalog and downloaded packs work', async 
   await expect(verseRow(page, '1:2')).toContainText(text);
 });
 
-test('a translation chosen offline arrives with the network', async ({ page, context }) => {
+test('a translation chosen offline arrives with the network', async ({ page }) => {
+  const setOnline = await controlConnection(page);
   await openApp(page, '/settings/translations');
   await expect(choice(page, 'Français')).toBeVisible();
-  await context.setOffline(true);
+  await setOnline(false);
   await choice(page, 'Français').click();
   await expect(page.getByText('This will download when you are online.')).toBeVisible();
-  await context.setOffline(false);
+  await setOnline(true);
   await expect(choice(page, 'Français')).toContainText('Downloaded');
 });
 
 test('first run with no catalog finishes, and its translation comes once the backend answers', async ({ page }) => {
+  await controlConnection(page);
   await page.route(CONTENT, (route) => route.abort());
   await page.goto('/');
   for (const name of ['Continue', 'Continue', 'Start reading']) await button(page, name).click();

@@ -95,9 +95,9 @@ for (const [uiLanguage, { player }] of [
     const request = page.waitForRequest('**/audio/tones-slow/002255.mp3');
     await button(page, player.play).click();
     await request;
-    await button(page, player.pause).click();
     await openFullPlayer(page);
     await expect(page.getByRole('slider')).not.toHaveAttribute('max', '0');
+    await button(page, player.pause).click();
     await check();
     await button(page, new RegExp(`^${player.repeat}`)).click();
     await choose(page, player.repeats.range);
