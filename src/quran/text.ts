@@ -1,4 +1,5 @@
 import { JUZS } from './divisions';
+import { readJuzLines } from './juz-lines';
 import { createPieces, type Pieces, type ReadPiece } from './pieces';
 import type { VerseKey } from './verse-key';
 
@@ -10,11 +11,6 @@ export interface QuranText extends Pieces<JuzText> {
 }
 
 export function createQuranText(read: ReadPiece): QuranText {
-  const pieces = createPieces<JuzText>(async (juz) => {
-    const lines = new TextDecoder().decode(await read(`text-${juz}`)).split('\n');
-    const keys = JUZS.verses(juz);
-    if (lines.length !== keys.length) throw new Error(`The text of juz ${juz} is damaged`);
-    return new Map(keys.map((key, index) => [key, lines[index]]));
-  });
+  const pieces = createPieces<JuzText>((juz) => readJuzLines(read, 'text', juz));
   return { ...pieces, verse: async (key) => (await pieces.load(JUZS.of(key))).get(key) as string };
 }

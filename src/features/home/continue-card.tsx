@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Bookmark } from '../../core/bookmark/bookmark';
 import { JUZS } from '../../quran/divisions';
+import { surahById } from '../../quran/surahs';
 import { FIRST_VERSE } from '../../quran/verse-key';
 import { band } from '../../ui/ornaments/compositions';
 import { Medallion } from '../../ui/ornaments/medallion';
@@ -48,7 +49,7 @@ export function ContinueCard({ place }: { place: Bookmark | null }): ReactElemen
                   t('quran.pageNumber', { number: place.page }),
                   t('quran.juzNumber', { number: JUZS.of(place.verseKey) }),
                 )
-              : t('quran.verses', { count: 7 })}
+              : t('quran.verses', { count: surahById(1).verseCount })}
           </Text>
         </View>
         {!cramped && <Medallion size={84} color="gilt" />}

@@ -1,6 +1,6 @@
-import { JUZS } from '../divisions';
+import { readJuzLines } from '../juz-lines';
 import { createPieces, type Pieces, type ReadPiece } from '../pieces';
-import { verseIndex, type VerseKey } from '../verse-key';
+import type { VerseKey } from '../verse-key';
 
 /** The notation of each word of a verse in one juz. */
 export interface JuzSounds {
@@ -11,8 +11,6 @@ export const encodeSounds = (verses: readonly string[][]): string => verses.map(
 
 export const createQuranSounds = (read: ReadPiece): Pieces<JuzSounds> =>
   createPieces(async (juz) => {
-    const lines = new TextDecoder().decode(await read(`sounds-${juz}`)).split('\n');
-    const keys = JUZS.verses(juz);
-    if (lines.length !== keys.length) throw new Error(`The sounds of juz ${juz} are damaged`);
-    return { wordsOf: (key) => lines[verseIndex(key) - verseIndex(keys[0])].split('\t') };
+    const lines = await readJuzLines(read, 'sounds', juz);
+    return { wordsOf: (key) => (lines.get(key) as string).split('\t') };
   });
