@@ -3,6 +3,7 @@ import { LINE_KINDS, pagesOfPart } from '../../src/quran/mushaf/part';
 import { arabicDigits, range } from '../../src/quran/numbers';
 import { packNumbers } from '../../src/quran/varints';
 import { QUARTER_SIGN } from '../../src/quran/words';
+import { readComposites } from '../mushaf/composites';
 import { readFont } from '../mushaf/font';
 import { shareStrokes } from '../mushaf/justify';
 import { findJoin, type Join } from '../mushaf/kashida';
@@ -66,7 +67,9 @@ export async function build(): Promise<StepOutput> {
   const basmalas = surahs.map(({ id }) => titles.length + (BASMALA_WITH_SHADDA.includes(id) ? 1 : 0));
   return {
     font: readFont(),
-    'mushaf-common': packNumbers([...list(table.numbers), ...list(phrases.map(encodeShapes)), ...list(basmalas)]),
+    'mushaf-common': packNumbers(
+      [table.numbers, phrases.map(encodeShapes), basmalas, readComposites().map(list)].flatMap(list),
+    ),
     ...Object.fromEntries(range(1, JUZS.count).map((part) => [`mushaf-${part}`, encodePart(part)])),
   };
 }

@@ -14,11 +14,12 @@ const asTokens = (shapes: Shape[]): Token[] => shapes.map((shape, index) => ({ s
 
 /** The shaped Quran, by `partOfPage` or `partOfVerse`. */
 export function createMushaf(read: ReadPiece): Pieces<Mushaf> {
-  const shared = createPieces(() =>
-    Promise.all([read('font').then(readOutlines), read('mushaf-common').then(readCommonShapes)]),
-  );
+  const shared = createPieces(async () => {
+    const [font, common] = await Promise.all([read('font'), read('mushaf-common').then(readCommonShapes)]);
+    return { common, draw: readOutlines(font, common.composites) };
+  });
   const loadPart = async (part: number): Promise<Mushaf> => {
-    const [[draw, common], bytes] = await Promise.all([shared.load(0), read(`mushaf-${part}`)]);
+    const [{ common, draw }, bytes] = await Promise.all([shared.load(0), read(`mushaf-${part}`)]);
     return {
       ...readMushafPart(part, bytes, common.steps),
       title: (surah) => asTokens(common.title(surah)),

@@ -1,11 +1,8 @@
 import { parse, type PathCommand } from 'opentype.js';
+import { toSigned, type CommonShapes } from './shapes';
 
 /** SVG path data for a glyph whose origin is at x, y. Units are the font's, with y running down from the baseline. */
 export type DrawGlyph = (glyph: number, x: number, y: number) => string;
-
-/** The 286 verse markers have more commands than this, and together outweigh all the letters, so few are kept. */
-const INTRICATE = 300;
-const INTRICATE_KEPT = 48;
 
 interface Outline {
   x: number;
@@ -43,22 +40,26 @@ function toOutline(commands: readonly PathCommand[]): Outline {
 }
 
 /** Reads outlines from the font as they are needed, since its terms allow no copy of them in another form. */
-export function readOutlines(font: Uint8Array): DrawGlyph {
+export function readOutlines(font: Uint8Array, composites: CommonShapes['composites']): DrawGlyph {
   const { glyphs } = parse(font.slice().buffer, { lowMemory: true });
   const outlines: (Outline | undefined)[] = [];
-  const intricate: number[] = [];
 
   function read(glyph: number): Outline {
     const { commands } = glyphs.get(glyph).path;
     // The library's own copy is many times the size of ours. In low-memory mode it reads an emptied slot again if asked.
     glyphs.push(glyph, undefined as never);
-    if (commands.length > INTRICATE && intricate.push(glyph) > INTRICATE_KEPT)
-      outlines[intricate.shift() as number] = undefined;
     return toOutline(commands);
   }
 
-  return (glyph, x, y) => {
-    const outline = (outlines[glyph] ??= read(glyph));
-    return `M${x + outline.x} ${-y - outline.y}${outline.rest}`;
+  return function draw(glyph, x, y) {
+    const parts = composites[glyph];
+    if (parts.length === 0) {
+      const outline = (outlines[glyph] ??= read(glyph));
+      return `M${x + outline.x} ${-y - outline.y}${outline.rest}`;
+    }
+    let data = '';
+    for (let at = 0; at < parts.length; at += 3)
+      data += draw(parts[at], x + toSigned(parts[at + 1]), y + toSigned(parts[at + 2]));
+    return data;
   };
 }

@@ -1,7 +1,7 @@
 import { JUZS, PAGES } from '../divisions';
 import { range } from '../numbers';
 import { readNumbers } from '../varints';
-import type { VerseKey } from '../verse-key';
+import { VERSE_COUNT, verseIndex, type VerseKey } from '../verse-key';
 import { readList, readShape, type Shape, type Steps } from './shapes';
 
 export interface Kashida {
@@ -46,31 +46,35 @@ export const LINE_KINDS = ['header', 'basmala', 'justified', 'centred'] as const
 /** The first shape of every piece. */
 const QUARTER_SHAPE = 0;
 
-/** Reads what `tools/steps/mushaf.ts` writes. Shapes and lines are decoded only when drawn. */
+/** Reads what `tools/steps/mushaf.ts` writes. Verses, shapes and lines are decoded only when drawn. */
 export function readMushafPart(part: number, bytes: Uint8Array, steps: Steps): MushafPart {
   const reader = readNumbers(bytes);
-  const skipToZero = (): number => {
-    const start = reader.offset;
-    reader.offset = bytes.indexOf(0, start) + 1 || bytes.length;
-    return start;
-  };
-  const shapeOffsets = readList(reader, skipToZero);
+  const shapeOffsets = new Uint32Array(reader.next());
+  for (let shape = 0; shape < shapeOffsets.length; shape++) {
+    shapeOffsets[shape] = reader.offset;
+    reader.offset = bytes.indexOf(0, reader.offset) + 1 || bytes.length;
+  }
 
-  let shapesSeen = 1;
-  const shapesOfVerse = new Map<VerseKey, number[]>();
   const pages = pagesOfPart(part);
-  for (const key of pages.flatMap(PAGES.verses)) {
-    // Zero stands for the next shape not met before.
-    shapesOfVerse.set(
-      key,
-      readList(reader, () => (reader.next() || ++shapesSeen) - 1),
-    );
+  const [first, end] = [pages[0], pages[0] + pages.length].map((page) =>
+    PAGES.has(page) ? verseIndex(PAGES.firstVerse(page)) : VERSE_COUNT,
+  );
+  // A verse lists its shapes from 1, and zero stands for the next shape not met before.
+  const [verseOffsets, shapesMet] = [new Uint32Array(end - first), new Uint32Array(end - first)];
+  for (let at = 0, met = 1; at < end - first; at++) {
+    verseOffsets[at] = reader.offset;
+    shapesMet[at] = met;
+    for (let left = reader.next(); left > 0; left--) if (!reader.next()) met++;
   }
   const pageOffsets = new Map(pages.map((page) => [page, reader.next()]));
   const linesOffset = reader.offset;
 
   function verse(key: VerseKey): Token[] {
-    const shapes = shapesOfVerse.get(key) ?? [];
+    const at = verseIndex(key) - first;
+    if (!(at in verseOffsets)) return [];
+    const references = readNumbers(bytes, verseOffsets[at]);
+    let met = shapesMet[at];
+    const shapes = readList(references, () => (references.next() || ++met) - 1);
     let words = 0;
     return shapes.map((shape, index) => ({
       key,

@@ -11,7 +11,7 @@ export interface Shape {
 export type Steps = readonly number[];
 
 export const toUnsigned = (value: number): number => (value << 1) ^ (value >> 31);
-const toSigned = (value: number): number => (value >>> 1) ^ -(value & 1);
+export const toSigned = (value: number): number => (value >>> 1) ^ -(value & 1);
 
 export function readList<T>(reader: NumberReader, readItem: (index: number) => T): T[] {
   const items: T[] = [];
@@ -37,6 +37,8 @@ export interface CommonShapes {
   /** The word "surah", then the name's words. */
   title(surah: number): Shape[];
   basmala(surah: number): Shape[];
+  /** By glyph, the (glyph, x, y) of those that the font builds it from, such as a marker's frame and digits. */
+  composites: readonly (readonly number[])[];
 }
 
 export function readCommonShapes(bytes: Uint8Array): CommonShapes {
@@ -44,5 +46,6 @@ export function readCommonShapes(bytes: Uint8Array): CommonShapes {
   const steps = readList(reader, () => reader.next());
   const phrases = readList(reader, () => readList(reader, () => readShape(reader, steps)));
   const basmalas = readList(reader, () => phrases[reader.next()]);
-  return { steps, title: (surah) => phrases[surah - 1], basmala: (surah) => basmalas[surah - 1] };
+  const composites = readList(reader, () => readList(reader, () => reader.next()));
+  return { steps, composites, title: (surah) => phrases[surah - 1], basmala: (surah) => basmalas[surah - 1] };
 }

@@ -67,6 +67,7 @@ test.each([1, -1])('every outline passes through the points of the font’s own,
     const ours = [];
     let [pen, start, control] = [[0, 0]];
     for (const [, type, text] of draw(id, 100, 50).matchAll(/([Mmlqtz])([^Mmlqtz]*)/g)) {
+      if (type === 'M') pen = [0, 0];
       const numbers = (text.match(/-?[\d.]+/g) ?? []).map((value, index) => Number(value) + pen[index % 2]);
       control = type === 't' ? pen.map((value, axis) => 2 * value - control[axis]) : numbers.slice(0, 2);
       pen = type === 'z' ? start : numbers.slice(-2);
