@@ -9,7 +9,7 @@ const LAYERS = {
   'src/catalog': ['src/quran'],
   'src/core': ['src/quran', 'src/catalog'],
   'src/platform': ['src/quran', 'src/core'],
-  'src/ui': [],
+  'src/ui': ['src/i18n'],
   'src/i18n': [],
   'src/features': ['src/quran', 'src/catalog', 'src/core', 'src/ui', 'src/i18n'],
   'src/shell': ['src/quran', 'src/catalog', 'src/core', 'src/ui', 'src/i18n', 'src/features'],

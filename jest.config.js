@@ -5,7 +5,7 @@ const screens = (platform) => ({
   testMatch: ['<rootDir>/test/**/*.test.tsx'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|lucide-react-native|standard-navigation|uuid))',
+    'node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|@lucide|standard-navigation|uuid))',
   ],
 });
 

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { Dimensions } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider, type Metrics } from 'react-native-safe-area-context';
 import { ServicesContext } from '../features/common/services';
+import { TranslationProvider } from '../i18n/translation';
 import { ErrorBoundary } from './error-boundary';
 import { Navigation } from './navigation';
 import type { PreparedApp } from './prepare';
@@ -17,11 +17,11 @@ const METRICS: Metrics = initialWindowMetrics ?? {
 export function Providers({ services, i18n, children }: PreparedApp & { children: ReactNode }): ReactElement {
   return (
     <ServicesContext value={services}>
-      <I18nextProvider i18n={i18n}>
+      <TranslationProvider i18n={i18n}>
         <SafeAreaProvider initialMetrics={METRICS}>
           <Themed>{children}</Themed>
         </SafeAreaProvider>
-      </I18nextProvider>
+      </TranslationProvider>
     </ServicesContext>
   );
 }

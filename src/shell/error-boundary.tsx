@@ -1,6 +1,6 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Paper } from '../features/common/screen';
+import { useTranslation } from '../i18n/translation';
 import { EmptyState } from '../ui/empty-state';
 
 function ErrorScreen({ onRecover }: { onRecover(): void }): ReactElement {

@@ -1,18 +1,16 @@
 import { DefaultTheme, NavigationContainer, type InitialState, type LinkingOptions } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, useMemo, useState, type ComponentType, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useMemo, useState, type ReactElement } from 'react';
 import type { DevicePort } from '../core/ports/device';
 import type { Routes } from '../features/common/routes';
 import { useServices } from '../features/common/services';
-import { AudioSetupHost } from '../features/player/setup-host';
 import { ReaderScreen } from '../features/reader/reader-screen';
+import { useTranslation } from '../i18n/translation';
 import { FIRST_VERSE } from '../quran/verse-key';
 import { useTheme } from '../ui/theme';
+import { AudioSetupHost, LATER_SCREENS } from './later-screens';
 import { pathFromState, pathOf, stateFromPath } from './links';
-import { screenLayout, STACK_LAYERING } from './screen-layout';
-
-const Stack = createNativeStackNavigator<Routes>();
+import { screenLayout } from './screen-layout';
+import { Stack } from './stack';
 
 const linkingOf = (device: DevicePort): LinkingOptions<Routes> => ({
   prefixes: [''],
@@ -22,38 +20,17 @@ const linkingOf = (device: DevicePort): LinkingOptions<Routes> => ({
   getPathFromState: pathFromState,
 });
 
-type OtherScreens = typeof import('./other-screens');
-
-const NAMES = [
-  'Tabs',
-  'FirstRun',
-  'ReaderSearch',
-  'Note',
-  'Player',
-  'Settings',
-  'Language',
-  'Translations',
-  'Downloads',
-  'About',
-] as const;
-
-/** A link to a page or a verse waits for none of these. */
-const loadedLater = (name: keyof OtherScreens): ComponentType =>
-  lazy(async () => ({ default: (await import('./other-screens'))[name] as ComponentType }));
-
-const OTHER_SCREENS = NAMES.map((name) => ({ name, component: loadedLater(name) }));
-const AudioSetup = loadedLater('AudioSetup');
-
 export function Navigation({ firstRun, recovered }: { firstRun: boolean; recovered: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { bookmark, device } = useServices();
+  const { bookmark, device, settings } = useServices();
   const linking = useMemo(() => linkingOf(device), [device]);
   const { colors, dark, direction, reduceMotion } = useTheme();
 
   const [initialState] = useState((): InitialState | undefined => {
     const verse = bookmark.getState().reading?.verseKey ?? FIRST_VERSE;
     if (recovered) return { routes: [{ name: 'Tabs' }, { name: 'Reader', params: { verse } }] };
-    return firstRun ? { routes: [{ name: 'FirstRun' }] } : undefined;
+    // Android mounts the app afresh in a process that lives on, as when the system's text size changes.
+    return firstRun && !settings.getState().onboarded ? { routes: [{ name: 'FirstRun' }] } : undefined;
   });
   const theme = useMemo(() => {
     const { primary, paper: background, surface: card, ink: text, line: border } = colors;
@@ -67,16 +44,19 @@ export function Navigation({ firstRun, recovered }: { firstRun: boolean; recover
     >
       <Stack.Navigator
         screenLayout={screenLayout}
-        screenOptions={{ ...STACK_LAYERING, headerShown: false, animation: reduceMotion ? 'none' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          animation: reduceMotion ? 'none' : 'default',
+          // From iOS 26 a swipe anywhere would go back, and take over from pages and sliders.
+          fullScreenGestureEnabled: false,
+        }}
       >
-        {OTHER_SCREENS.map((screen) => (
+        {LATER_SCREENS.map((screen) => (
           <Stack.Screen key={screen.name} {...screen} />
         ))}
         <Stack.Screen name="Reader" component={ReaderScreen} />
       </Stack.Navigator>
-      <AudioSetupHost>
-        <AudioSetup />
-      </AudioSetupHost>
+      <AudioSetupHost />
     </NavigationContainer>
   );
 }

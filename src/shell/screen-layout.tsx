@@ -1,27 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Suspense, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
-import { Spinner } from '../ui/progress';
-
-const WEB = Platform.OS === 'web';
-
-// On the web, the navigators take a covered screen out of the layout. It then forgets how far it was scrolled, and its
-// list, finding every row empty, draws them all. These options keep it laid out, and `Layer` hides it instead.
-export const STACK_LAYERING = WEB ? ({ presentation: 'transparentModal' } as const) : {};
-export const TAB_LAYERING = WEB ? { detachInactiveScreens: false } : {};
 
 function Layer({ children }: { children: ReactNode }): ReactElement {
   const focused = useIsFocused();
   // A screen that a link placed under another is not drawn until the reader goes back to it.
   const [seen, setSeen] = useState(focused);
   if (focused && !seen) setSeen(true);
+  // A browser keeps such a screen's layout, and passes over it when it paints, and for keys and screen readers.
+  const covered = Platform.OS === 'web' && !focused;
   return (
-    <View style={[styles.fill, WEB && !focused && styles.covered]}>
-      <Suspense fallback={<Spinner />}>{seen && children}</Suspense>
+    <View aria-hidden={covered} style={[StyleSheet.absoluteFill, covered && styles.covered]}>
+      {seen && children}
     </View>
   );
 }
 
 export const screenLayout = ({ children }: { children: ReactNode }): ReactElement => <Layer>{children}</Layer>;
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, covered: { visibility: 'hidden' } as ViewStyle });
+const styles = StyleSheet.create({ covered: { contentVisibility: 'hidden' } as ViewStyle });

@@ -1,22 +1,22 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import LibraryBig from 'lucide-react-native/icons/library-big';
-import Search from 'lucide-react-native/icons/search';
+import BookOpen from '@lucide/icons/icons/book-open';
+import LibraryBig from '@lucide/icons/icons/library-big';
+import Search from '@lucide/icons/icons/search';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { TabRoutes } from '../features/common/routes';
 import { HomeScreen } from '../features/home/home-screen';
 import { LibraryScreen } from '../features/library/library-screen';
 import { useLibraryWarmUp } from '../features/library/use-library-warm-up';
 import { MiniPlayer } from '../features/player/mini-player';
 import { SearchScreen } from '../features/search/search-screen';
+import { useTranslation } from '../i18n/translation';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { makeStyles } from '../ui/theme';
 import { column, space } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
-import { screenLayout, TAB_LAYERING } from './screen-layout';
+import { screenLayout } from './screen-layout';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -61,7 +61,8 @@ export function Tabs(): ReactElement {
   useLibraryWarmUp();
   return (
     <Tab.Navigator
-      {...TAB_LAYERING}
+      // Out of a web page's layout, a list forgets how far it was scrolled.
+      detachInactiveScreens={Platform.OS !== 'web'}
       screenLayout={screenLayout}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}

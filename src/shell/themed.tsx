@@ -1,9 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, useColorScheme } from 'react-native';
 import { useSettings } from '../features/common/services';
 import { matchLanguage } from '../i18n/languages';
+import { useTranslation } from '../i18n/translation';
 import { DirectionView } from '../ui/direction';
 import { PALETTE_NAMES, paletteColors } from '../ui/palettes';
 import { ThemeContext, type Theme } from '../ui/theme';
@@ -22,7 +22,7 @@ function useReduceMotion(): boolean {
 
 /** Turns the settings and the interface language into the theme. */
 export function Themed({ children }: { children: ReactNode }): ReactElement {
-  const { language } = useTranslation().i18n;
+  const { language } = useTranslation();
   const system = useColorScheme();
   const dark = useSettings(({ theme }) => (theme === 'system' ? system : theme) === 'dark');
   const palette = useSettings(

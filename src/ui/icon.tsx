@@ -1,11 +1,12 @@
-import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { LucideIconData } from '@lucide/icons';
+import { memo } from 'react';
 import type { ColorRole } from './palettes';
 import { useTheme } from './theme';
+import { Vector } from './vector';
+import type { VectorShape } from './vector-props';
 
-/** Import each from `lucide-react-native/icons/NAME`; the package's index would bundle them all. */
-export type IconShape = LucideIcon;
+/** Import each from `@lucide/icons/icons/NAME`; the package's index would bundle them all. */
+export type IconShape = LucideIconData;
 
 export interface IconProps {
   icon: IconShape;
@@ -16,13 +17,18 @@ export interface IconProps {
   directional?: boolean;
 }
 
-export function Icon({ icon: Shape, color = 'ink', size = 22, filled, directional }: IconProps): ReactElement {
-  const { colors, direction } = useTheme();
-  return (
-    <View aria-hidden style={directional && direction === 'rtl' && styles.mirrored}>
-      <Shape color={colors[color]} fill={filled ? colors[color] : 'none'} size={size} strokeWidth={1.75} />
-    </View>
-  );
-}
+const PEN = { strokeWidth: 1.75, strokeLinecap: 'round', strokeLinejoin: 'round' };
 
-const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });
+export const Icon = memo(function Icon({ icon, color = 'ink', size = 22, filled, directional }: IconProps) {
+  const { colors, direction } = useTheme();
+  const paint = { ...PEN, stroke: colors[color], fill: filled ? colors[color] : 'none' };
+  return (
+    <Vector
+      width={size}
+      height={size}
+      viewBox="0 0 24 24"
+      shapes={icon.node.map(([tag, attributes]) => [tag, { ...paint, ...attributes }] as VectorShape)}
+      mirrored={directional && direction === 'rtl'}
+    />
+  );
+});

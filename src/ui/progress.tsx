@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { useTranslation } from '../i18n/translation';
 import { makeStyles, useTheme } from './theme';
 import { space } from './tokens';
 

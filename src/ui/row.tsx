@@ -1,5 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Check from '@lucide/icons/icons/check';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconShape } from './icon';

@@ -1,7 +1,7 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowLeft from '@lucide/icons/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../i18n/translation';
 import { IconButton } from './button';
 import { Title } from './text';
 import { space } from './tokens';

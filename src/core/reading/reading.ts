@@ -31,6 +31,7 @@ export function createReading(
   );
   // What was playing before the reader came here is lit, but not gone to.
   const { setState: setRecited, ...recited } = createStore<Recited>(() => ({ verse: player.getState().step?.verse }));
+  let begun = false;
 
   function onRecited({ verse, word }: Recited): void {
     const before = recited.getState();
@@ -54,7 +55,9 @@ export function createReading(
     hiding,
     recited,
     attend() {
-      void bookmark.moveTo(place.getState().verse, place.getState().view);
+      // Not on coming back from another screen, where a backup may have restored the bookmark.
+      if (!begun) void bookmark.moveTo(start.verse, start.view);
+      begun = true;
       let letSleep = device.keepAwake();
       const stops = [
         watchRecited(services, onRecited),

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/translation';
 import { surahOf, type VerseKey } from '../../quran/verse-key';
 
 /** How places in the Quran are written in the interface's language. */

@@ -12,10 +12,16 @@ interface PaperProps {
   aboveTabs?: boolean;
 }
 
+/** The same on both sides, so that a page stays in the middle beside a notch. */
+export function useSideInset(): number {
+  const { left, right } = useSafeAreaInsets();
+  return Math.max(left, right);
+}
+
 /** A screen's ground, clear of the notch and the system's bars. */
 export function Paper({ children, aboveTabs }: PaperProps): ReactElement {
-  const { top, bottom, left, right } = useSafeAreaInsets();
-  const insets = { paddingTop: top, paddingBottom: aboveTabs ? 0 : bottom, paddingHorizontal: Math.max(left, right) };
+  const { top, bottom } = useSafeAreaInsets();
+  const insets = { paddingTop: top, paddingBottom: aboveTabs ? 0 : bottom, paddingHorizontal: useSideInset() };
   return (
     <View role="main" style={[useStyles().paper, insets]}>
       {children}

@@ -1,8 +1,8 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
+import ExternalLink from '@lucide/icons/icons/external-link';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import type { Credit } from '../../catalog/fields';
+import { useTranslation } from '../../i18n/translation';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { ScriptText, Text } from '../../ui/text';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PackState } from '../../core/downloads/pack-state';
+import { useTranslation } from '../../i18n/translation';
 import { Announcement } from '../../ui/announcement';
 import { Button } from '../../ui/button';
 import { ProgressBar } from '../../ui/progress';

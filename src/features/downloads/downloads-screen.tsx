@@ -1,10 +1,10 @@
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { PackKind } from '../../catalog/pack-entry';
 import { findPack, heldPacks } from '../../core/downloads/pack-state';
+import { useTranslation } from '../../i18n/translation';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { useNavigate } from '../common/routes';

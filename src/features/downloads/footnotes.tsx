@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text as NativeText, Platform, View } from 'react-native';
+import { useTranslation } from '../../i18n/translation';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { makeStyles } from '../../ui/theme';

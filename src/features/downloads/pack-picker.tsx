@@ -1,9 +1,9 @@
 import { Fragment, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import type { PackEntry, PackKind } from '../../catalog/pack-entry';
 import { packsIn, regionalForm } from '../../core/downloads/languages';
 import { heldPacks, packsOfKind, wireBytes } from '../../core/downloads/pack-state';
+import { useTranslation } from '../../i18n/translation';
 import { EmptyState } from '../../ui/empty-state';
 import { FilterField } from '../../ui/filter-field';
 import { Spinner } from '../../ui/progress';
@@ -63,16 +63,16 @@ const under = (heading: string, entries: PackEntry[]): Item[] => (entries.length
 
 /** Every pack of a kind by language, with the reader's own languages first. */
 export function PackPicker({ kind, hint, reassurance, inline, ...choosing }: PackPickerProps): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const { device, packs } = useServices();
   const { catalog, failure, retry } = useCatalog();
   const [query, setQuery] = useState('');
   // Fixed on opening, so that a row does not jump away from the finger that chose it.
   const [own] = useState(() => heldPacks(packs.getState(), kind));
   const { suggested, others } = useMemo(() => {
-    const languages = [regionalForm(i18n.language, device.languages()), ...device.languages()];
+    const languages = [regionalForm(language, device.languages()), ...device.languages()];
     return orderPacks(packsOfKind(catalog, kind), own, languages);
-  }, [catalog, kind, own, device, i18n.language]);
+  }, [catalog, kind, own, device, language]);
 
   if (suggested.length + others.length === 0) {
     if (!catalog && !failure) return <Spinner />;
@@ -92,7 +92,7 @@ export function PackPicker({ kind, hint, reassurance, inline, ...choosing }: Pac
   const items = filtered
     ? filterPacks([...suggested, ...others], query)
     : [...under(t('downloads.suggested'), suggested), ...under(t('downloads.otherLanguages'), others)];
-  const lacksLanguage = catalog && packsIn(suggested, i18n.language).length === 0;
+  const lacksLanguage = catalog && packsIn(suggested, language).length === 0;
   const note = [lacksLanguage && t('downloads.noneInLanguage'), hint].filter(Boolean).join(' ');
   const header =
     note && !filtered ? (

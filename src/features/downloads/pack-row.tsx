@@ -1,11 +1,11 @@
-import Download from 'lucide-react-native/icons/download';
-import Info from 'lucide-react-native/icons/info';
-import Trash from 'lucide-react-native/icons/trash';
+import Download from '@lucide/icons/icons/download';
+import Info from '@lucide/icons/icons/info';
+import Trash from '@lucide/icons/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PackEntry } from '../../catalog/pack-entry';
 import { wireBytes } from '../../core/downloads/pack-state';
+import { useTranslation } from '../../i18n/translation';
 import { Button, IconButton } from '../../ui/button';
 import { Row } from '../../ui/row';
 import { Divider } from '../../ui/section';

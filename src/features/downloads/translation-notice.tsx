@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { findPack, STATUS_AFTER } from '../../core/downloads/pack-state';
+import { useTranslation } from '../../i18n/translation';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';

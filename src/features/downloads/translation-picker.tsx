@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { heldPacks, packsOfKind } from '../../core/downloads/pack-state';
+import { useTranslation } from '../../i18n/translation';
 import { useServices, useSettings } from '../common/services';
 import { PackPicker } from './pack-picker';
 import { useCatalog } from './use-catalog';

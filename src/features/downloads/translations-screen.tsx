@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/translation';
 import { Screen } from '../common/screen';
 import { useServices } from '../common/services';
 import { TranslationPicker } from './translation-picker';

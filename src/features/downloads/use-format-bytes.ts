@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/translation';
 import { useNames } from '../common/names';
 
 const UNIT_BYTES = { kB: 1e3, MB: 1e6, GB: 1e9 };

@@ -1,7 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { verseTranslation } from '../../catalog/translation-text';
+import { useTranslation } from '../../i18n/translation';
 import { verseOf, type VerseKey } from '../../quran/verse-key';
 import { Text } from '../../ui/text';
 import { startAlign } from '../../ui/text-props';

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { Bookmark } from '../../core/bookmark/bookmark';
-import { JUZS } from '../../quran/divisions';
+import { useTranslation } from '../../i18n/translation';
+import { JUZS, PAGES } from '../../quran/divisions';
 import { surahById } from '../../quran/surahs';
 import { FIRST_VERSE } from '../../quran/verse-key';
 import { band } from '../../ui/ornaments/compositions';
@@ -19,7 +19,7 @@ import { useOpenVerse } from '../common/routes';
 
 const BAND_HEIGHT = 18;
 
-export function ContinueCard({ place }: { place: Bookmark | null }): ReactElement {
+export const ContinueCard = memo(function ContinueCard({ verseKey, view }: Partial<Bookmark>) {
   const { t } = useTranslation();
   const names = useNames();
   const openVerse = useOpenVerse();
@@ -27,27 +27,23 @@ export function ContinueCard({ place }: { place: Bookmark | null }): ReactElemen
   const cramped = useCramped();
   const [size, onLayout] = useSize();
   return (
-    <Touchable
-      testID="continue-reading"
-      onPress={() => openVerse(place?.verseKey ?? FIRST_VERSE, place?.view)}
-      style={styles.card}
-    >
+    <Touchable testID="continue-reading" onPress={() => openVerse(verseKey ?? FIRST_VERSE, view)} style={styles.card}>
       <View style={styles.body}>
         <View style={styles.texts}>
-          {place && (
+          {verseKey && (
             <Text variant="label" color="gilt">
               {t('home.continue')}
             </Text>
           )}
           <Text variant="title" color="onPanel">
-            {place ? names.reference(place.verseKey) : t('home.start')}
+            {verseKey ? names.reference(verseKey) : t('home.start')}
           </Text>
           <Text variant="caption" color="onPanel">
-            {place
+            {verseKey
               ? joinFacts(
                   t,
-                  t('quran.pageNumber', { number: place.page }),
-                  t('quran.juzNumber', { number: JUZS.of(place.verseKey) }),
+                  t('quran.pageNumber', { number: PAGES.of(verseKey) }),
+                  t('quran.juzNumber', { number: JUZS.of(verseKey) }),
                 )
               : t('quran.verses', { count: surahById(1).verseCount })}
           </Text>
@@ -59,7 +55,7 @@ export function ContinueCard({ place }: { place: Bookmark | null }): ReactElemen
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   card: {

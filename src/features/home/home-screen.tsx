@@ -1,14 +1,14 @@
-import { useIsFocused, useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
+import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import BookmarkIcon from 'lucide-react-native/icons/bookmark';
-import Languages from 'lucide-react-native/icons/languages';
-import SettingsIcon from 'lucide-react-native/icons/settings';
-import Unlink from 'lucide-react-native/icons/unlink';
-import X from 'lucide-react-native/icons/x';
+import BookmarkIcon from '@lucide/icons/icons/bookmark';
+import Languages from '@lucide/icons/icons/languages';
+import SettingsIcon from '@lucide/icons/icons/settings';
+import Unlink from '@lucide/icons/icons/unlink';
+import X from '@lucide/icons/icons/x';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { useTranslation } from '../../i18n/translation';
 import { HIZBS, JUZS } from '../../quran/divisions';
 import { range } from '../../quran/numbers';
 import { SURAH_COUNT } from '../../quran/surahs';
@@ -19,7 +19,6 @@ import { Segments } from '../../ui/choices';
 import { ListCell } from '../../ui/list-cell';
 import { Row } from '../../ui/row';
 import { Divider } from '../../ui/section';
-import { useAfter } from '../../ui/use-after';
 import { useNames } from '../common/names';
 import { useNavigate, useOpenVerse, type TabRoutes } from '../common/routes';
 import { Screen } from '../common/screen';
@@ -52,12 +51,11 @@ function Places(): ReactElement {
   const navigation = useNavigate();
   const openVerse = useOpenVerse();
   const { reading, marked } = useStore(useServices().bookmark);
-  const settled = useAfter(useIsFocused(), 300);
   const onboarded = useSettings((settings) => settings.onboarded);
   return (
     <>
-      <ContinueCard place={reading} />
-      {settled && <ReaderWarmUp verse={reading?.verseKey ?? FIRST_VERSE} />}
+      <ContinueCard verseKey={reading?.verseKey} view={reading?.view} />
+      <ReaderWarmUp verse={reading?.verseKey ?? FIRST_VERSE} afterMs={300} />
       {marked && marked.verseKey !== reading?.verseKey && (
         <Row
           icon={BookmarkIcon}

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../i18n/translation';
 import { HIZBS, JUZS, PAGES } from '../../quran/divisions';
 import { surahById } from '../../quran/surahs';
 import { firstVerseOfSurah } from '../../quran/verse-key';
@@ -14,7 +14,7 @@ import { Mark } from '../search/mark';
 import { SurahName } from '../verse/surah-title';
 
 export const SurahRow = memo(function SurahRow({ id, marked }: { id: number; marked?: 'name' | 'meaning' }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const names = useNames();
   const openVerse = useOpenVerse();
   const cramped = useCramped();
@@ -25,7 +25,7 @@ export const SurahRow = memo(function SurahRow({ id, marked }: { id: number; mar
       {t('quran.pageNumber', { number: PAGES.of(firstVerseOfSurah(id)) })}
     </Text>
   );
-  const aside = i18n.language === 'ar' ? page : <SurahName surah={id} />;
+  const aside = language === 'ar' ? page : <SurahName surah={id} />;
   return (
     <Row
       leading={<NumberBadge number={names.number(id)} />}

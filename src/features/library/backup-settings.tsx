@@ -1,10 +1,10 @@
-import FileDown from 'lucide-react-native/icons/file-down';
-import FileUp from 'lucide-react-native/icons/file-up';
+import FileDown from '@lucide/icons/icons/file-down';
+import FileUp from '@lucide/icons/icons/file-up';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ImportPreview } from '../../core/backup';
 import { timeText } from '../../core/records/entry';
+import { useTranslation } from '../../i18n/translation';
 import { Spinner } from '../../ui/progress';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import type { Bookmark, Bookmarks } from '../../core/bookmark/bookmark';
 import type { Undo } from '../../core/records/shelf';
+import { useTranslation } from '../../i18n/translation';
 import { Divider } from '../../ui/section';
 import { useOpenVerse } from '../common/routes';
 import { useServices } from '../common/services';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { ShelfState } from '../../core/records/shelf';
+import { useTranslation } from '../../i18n/translation';
 import { FIRST_VERSE } from '../../quran/verse-key';
 import { EmptyState } from '../../ui/empty-state';
 import { Spinner } from '../../ui/progress';

@@ -1,7 +1,7 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { sortEntries, type Entry } from '../../core/records/entry';
 import { onePerVerse } from '../../core/records/favourites';
+import { useTranslation } from '../../i18n/translation';
 import { useOpenVerse } from '../common/routes';
 import { useServices } from '../common/services';
 import { EmptyList } from './empty-list';

@@ -1,10 +1,10 @@
-import Heart from 'lucide-react-native/icons/heart';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Heart from '@lucide/icons/icons/heart';
+import NotebookPen from '@lucide/icons/icons/notebook-pen';
+import StickyNote from '@lucide/icons/icons/sticky-note';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Entry } from '../../core/records/entry';
 import { noteIdOf } from '../../core/records/note';
+import { useTranslation } from '../../i18n/translation';
 import type { VerseKey } from '../../quran/verse-key';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/row';

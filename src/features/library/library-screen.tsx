@@ -1,7 +1,7 @@
 import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Order } from '../../core/records/entry';
+import { useTranslation } from '../../i18n/translation';
 import { Segments } from '../../ui/choices';
 import type { TabRoutes } from '../common/routes';
 import { Screen } from '../common/screen';

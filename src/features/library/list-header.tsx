@@ -1,8 +1,8 @@
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import ArrowUpDown from '@lucide/icons/icons/arrow-up-down';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Order } from '../../core/records/entry';
+import { useTranslation } from '../../i18n/translation';
 import { Announcement } from '../../ui/announcement';
 import { Button } from '../../ui/button';
 import { space } from '../../ui/tokens';

@@ -1,12 +1,12 @@
-import Check from 'lucide-react-native/icons/check';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Check from '@lucide/icons/icons/check';
+import Trash from '@lucide/icons/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Draft } from '../../core/records/drafts';
 import { isBlank, isTooLong, NOTE_LIMIT, noteLength } from '../../core/records/note';
 import type { NoteEditor } from '../../core/records/note-editor';
 import { failureOf } from '../../core/records/saving';
+import { useTranslation } from '../../i18n/translation';
 import { Button, IconButton } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';

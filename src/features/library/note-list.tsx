@@ -1,9 +1,9 @@
 import { memo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Draft } from '../../core/records/drafts';
 import type { Entry } from '../../core/records/entry';
 import { noteIdOf } from '../../core/records/note';
 import type { Undo } from '../../core/records/shelf';
+import { useTranslation } from '../../i18n/translation';
 import { EmptyState } from '../../ui/empty-state';
 import { FilterField } from '../../ui/filter-field';
 import { Spinner } from '../../ui/progress';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { NoteReading } from '../../core/records/notes';
+import { useTranslation } from '../../i18n/translation';
 import type { Direction } from '../../ui/direction';
 import { ScriptText, Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';

@@ -1,8 +1,8 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { openNote, type NoteEditor } from '../../core/records/note-editor';
 import type { NoteReading } from '../../core/records/notes';
+import { useTranslation } from '../../i18n/translation';
 import { EmptyState } from '../../ui/empty-state';
 import { Spinner } from '../../ui/progress';
 import { useNames } from '../common/names';

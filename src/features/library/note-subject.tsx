@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Draft } from '../../core/records/drafts';
 import { targetOf } from '../../core/records/note-editor';
+import { useTranslation } from '../../i18n/translation';
 import { Chips } from '../../ui/choices';
 import { Divider } from '../../ui/section';
 import { Text } from '../../ui/text';

@@ -1,8 +1,8 @@
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from '@lucide/icons/icons/trash';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Undo } from '../../core/records/shelf';
+import { useTranslation } from '../../i18n/translation';
 import type { VerseKey } from '../../quran/verse-key';
 import { IconButton } from '../../ui/button';
 import { Text } from '../../ui/text';

@@ -1,9 +1,9 @@
-import Share from 'lucide-react-native/icons/share-2';
-import TextQuote from 'lucide-react-native/icons/text-quote';
+import Share from '@lucide/icons/icons/share-2';
+import TextQuote from '@lucide/icons/icons/text-quote';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { rangeLabel } from '../../core/records/share-text';
+import { useTranslation } from '../../i18n/translation';
 import { surahById } from '../../quran/surahs';
 import { surahOf, verseKey, verseOf, type VerseKey } from '../../quran/verse-key';
 import { Button } from '../../ui/button';

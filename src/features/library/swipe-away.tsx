@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from '@lucide/icons/icons/trash';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Platform, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { Icon } from '../../ui/icon';

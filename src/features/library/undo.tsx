@@ -1,9 +1,9 @@
-import X from 'lucide-react-native/icons/x';
+import X from '@lucide/icons/icons/x';
 import { createContext, useCallback, useContext, useEffect, useRef, useState } from 'react';
 import type { ComponentRef, ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { Undo } from '../../core/records/shelf';
+import { useTranslation } from '../../i18n/translation';
 import { Announcement } from '../../ui/announcement';
 import { Button, IconButton } from '../../ui/button';
 import { makeStyles } from '../../ui/theme';

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { failureOf } from '../../core/records/saving';
+import { useTranslation } from '../../i18n/translation';
 import { useServices } from '../common/services';
 
 /** Tells the reader why a change was not stored. */

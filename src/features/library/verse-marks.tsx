@@ -1,8 +1,8 @@
-import Heart from 'lucide-react-native/icons/heart';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Heart from '@lucide/icons/icons/heart';
+import NotebookPen from '@lucide/icons/icons/notebook-pen';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../i18n/translation';
 import type { VerseKey } from '../../quran/verse-key';
 import { Icon } from '../../ui/icon';
 import { space } from '../../ui/tokens';

@@ -1,7 +1,7 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowLeft from '@lucide/icons/icons/arrow-left';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../i18n/translation';
 import { Button, IconButton } from '../../ui/button';
 import { Medallion } from '../../ui/ornaments/medallion';
 import { Text, Title } from '../../ui/text';
@@ -29,7 +29,7 @@ const STEPS = [
 ] as const;
 
 export function FirstRunScreen(): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const { settings } = useServices();
   const navigation = useNavigate();
   const styles = useStyles();
@@ -47,7 +47,7 @@ export function FirstRunScreen(): ReactElement {
   }, [step]);
 
   function next(): void {
-    void settings.set({ onboarded: last, uiLanguage: i18n.language });
+    void settings.set({ onboarded: last, uiLanguage: settings.getState().uiLanguage ?? language });
     if (last) navigation.popTo('Tabs');
     else setStep(step + 1);
   }

@@ -1,8 +1,8 @@
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { AudioSource } from '../../catalog/audio-source';
 import { voicesIn } from '../../core/player/options';
+import { useTranslation } from '../../i18n/translation';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { Sheet } from '../../ui/sheet';

@@ -1,8 +1,8 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@lucide/icons/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { AudioSource } from '../../catalog/audio-source';
 import type { VerseSet } from '../../core/audio-files/verse-set';
+import { useTranslation } from '../../i18n/translation';
 import { IconButton } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/sheet';
 import { joinFacts } from '../common/names';

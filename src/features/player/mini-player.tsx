@@ -1,8 +1,8 @@
-import SkipForward from 'lucide-react-native/icons/skip-forward';
-import X from 'lucide-react-native/icons/x';
+import SkipForward from '@lucide/icons/icons/skip-forward';
+import X from '@lucide/icons/icons/x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../i18n/translation';
 import { IconButton } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { makeStyles } from '../../ui/theme';
@@ -16,25 +16,33 @@ import { PlayerFailure } from './player-failure';
 import { usePlayer } from './use-player';
 import { useStepCaption } from './use-step-caption';
 
+/** Apart from the buttons, which a change of verse need not draw again. */
+function Summary(): ReactElement {
+  const names = useNames();
+  const verse = usePlayer(({ step }) => step?.verse);
+  return (
+    <>
+      <Text variant="label">{verse && names.reference(verse)}</Text>
+      <Text variant="caption" color="inkSoft">
+        {useStepCaption()}
+      </Text>
+    </>
+  );
+}
+
 /** Takes a row of its own, so that it covers nothing. */
 export function MiniPlayer(): ReactElement | null {
   const { t } = useTranslation();
   const { player } = useServices();
   const { navigate } = useNavigate();
-  const names = useNames();
   const styles = useStyles();
-  const caption = useStepCaption();
-  const verse = usePlayer(({ step }) => step?.verse);
-  if (!verse) return null;
+  if (!usePlayer(({ step }) => !!step)) return null;
   return (
     <View testID="mini-player" style={styles.bar}>
       <View style={column}>
         <View style={styles.row}>
           <Touchable accessibilityHint={t('player.open')} onPress={() => navigate('Player')} style={styles.summary}>
-            <Text variant="label">{names.reference(verse)}</Text>
-            <Text variant="caption" color="inkSoft">
-              {caption}
-            </Text>
+            <Summary />
           </Touchable>
           <PlayButton size={TOUCH_TARGET} />
           <IconButton icon={SkipForward} directional label={t('player.next')} onPress={player.next} />

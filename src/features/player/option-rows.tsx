@@ -1,11 +1,11 @@
-import Gauge from 'lucide-react-native/icons/gauge';
-import Headphones from 'lucide-react-native/icons/headphones';
-import Moon from 'lucide-react-native/icons/moon';
-import RepeatIcon from 'lucide-react-native/icons/repeat';
+import Gauge from '@lucide/icons/icons/gauge';
+import Headphones from '@lucide/icons/icons/headphones';
+import Moon from '@lucide/icons/icons/moon';
+import RepeatIcon from '@lucide/icons/icons/repeat';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { SLEEP_MINUTES, sourcesOf, SPEEDS } from '../../core/player/options';
+import { useTranslation } from '../../i18n/translation';
 import { verseOf, type VerseKey } from '../../quran/verse-key';
 import { Row } from '../../ui/row';
 import { Divider } from '../../ui/section';

@@ -1,9 +1,9 @@
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
+import Pause from '@lucide/icons/icons/pause';
+import Play from '@lucide/icons/icons/play';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { isListening } from '../../core/player/player';
+import { useTranslation } from '../../i18n/translation';
 import { Icon } from '../../ui/icon';
 import { makeStyles, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../i18n/translation';
 import { Announcement } from '../../ui/announcement';
 import { Button } from '../../ui/button';
 import { space } from '../../ui/tokens';

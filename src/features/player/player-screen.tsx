@@ -1,11 +1,11 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
-import SkipBack from 'lucide-react-native/icons/skip-back';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
+import BookOpen from '@lucide/icons/icons/book-open';
+import SkipBack from '@lucide/icons/icons/skip-back';
+import SkipForward from '@lucide/icons/icons/skip-forward';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasVerse } from '../../catalog/audio-source';
 import { sourcesOf } from '../../core/player/options';
+import { useTranslation } from '../../i18n/translation';
 import { IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import type { IconShape } from '../../ui/icon';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_COUNT, PAUSES, type Repeat } from '../../core/player/options';
+import { useTranslation } from '../../i18n/translation';
 import { surahById } from '../../quran/surahs';
 import { surahOf, verseOf, versesOfSurah, type VerseKey } from '../../quran/verse-key';
 import { Button } from '../../ui/button';

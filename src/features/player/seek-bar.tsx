@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useTranslation } from '../../i18n/translation';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 import { useNames } from '../common/names';

@@ -1,11 +1,11 @@
-import Download from 'lucide-react-native/icons/download';
-import Play from 'lucide-react-native/icons/play';
+import Download from '@lucide/icons/icons/download';
+import Play from '@lucide/icons/icons/play';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { AudioSource } from '../../catalog/audio-source';
 import { regionalForm } from '../../core/downloads/languages';
 import { isChosen, SOURCE_MODES, voicesIn, type Voice } from '../../core/player/options';
+import { useTranslation } from '../../i18n/translation';
 import { Button, IconButton } from '../../ui/button';
 import { Chips, Segments } from '../../ui/choices';
 import { ChoiceRow } from '../../ui/row';
@@ -25,7 +25,7 @@ import { useAudioSources } from './use-audio-sources';
 import { usePlayer } from './use-player';
 
 export function AudioSetupSheet(): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const { player, device } = useServices();
   const names = useSourceNames();
   const setup = useSetupRequest();
@@ -36,7 +36,7 @@ export function AudioSetupSheet(): ReactElement {
   const [downloading, setDownloading] = useState<AudioSource>();
 
   const read = useShownTranslations().map(({ entry }) => entry.language);
-  const languages = [...read, i18n.language].map((language) => regionalForm(language, device.languages()));
+  const languages = [...read, language].map((code) => regionalForm(code, device.languages()));
   const voices = withDefaults(
     usePlayer(({ options }) => options.voices),
     sources,

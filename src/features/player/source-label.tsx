@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { hasVerse, type AudioSource } from '../../catalog/audio-source';
 import { recordedVerses } from '../../core/audio-files/sizes';
 import { without } from '../../core/audio-files/verse-set';
+import { useTranslation } from '../../i18n/translation';
 import type { VerseKey } from '../../quran/verse-key';
 import { Text } from '../../ui/text';
 import { joinFacts } from '../common/names';

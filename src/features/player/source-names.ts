@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { AudioSource } from '../../catalog/audio-source';
+import { useTranslation } from '../../i18n/translation';
 import { useTheme } from '../../ui/theme';
 import { joinFacts } from '../common/names';
 

@@ -1,12 +1,12 @@
-import Download from 'lucide-react-native/icons/download';
-import Info from 'lucide-react-native/icons/info';
+import Download from '@lucide/icons/icons/download';
+import Info from '@lucide/icons/icons/info';
 import { memo, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { AudioSource } from '../../catalog/audio-source';
 import { bytesOf, recordedVerses } from '../../core/audio-files/sizes';
 import { juzSet, overlap, surahSet, without, type VerseSet } from '../../core/audio-files/verse-set';
 import { openTimings } from '../../core/reading/timings';
+import { useTranslation } from '../../i18n/translation';
 import { JUZS } from '../../quran/divisions';
 import { range } from '../../quran/numbers';
 import { SURAH_COUNT } from '../../quran/surahs';

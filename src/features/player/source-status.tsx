@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { AudioSource } from '../../catalog/audio-source';
 import { pendingVerses } from '../../core/audio-files/audio-download';
 import { bytesOf } from '../../core/audio-files/sizes';
 import { countOf } from '../../core/audio-files/verse-set';
 import { STATUS_AFTER } from '../../core/downloads/pack-state';
+import { useTranslation } from '../../i18n/translation';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/row';
 import { useServices } from '../common/services';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { playsOfEachVerse, type Count } from '../../core/player/options';
+import { useTranslation } from '../../i18n/translation';
 import { joinFacts } from '../common/names';
 import { useSourceNames } from './source-names';
 import { usePlayer } from './use-player';

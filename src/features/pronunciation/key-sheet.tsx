@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../i18n/translation';
 import { LETTER_NAMES } from '../../quran/pronunciation/letter-names';
 import { CONSONANT_OF, SAKTA } from '../../quran/pronunciation/phonemes';
 import { capitalise } from '../../quran/pronunciation/transliterate';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/translation';
 import { Row, SwitchRow } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { useServices, useSettings } from '../common/services';

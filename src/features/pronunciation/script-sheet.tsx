@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../i18n/translation';
 import { SCRIPT_IDS, type ScriptId } from '../../quran/pronunciation/script-ids';
 import { SCRIPTS } from '../../quran/pronunciation/scripts';
 import { textOfRuns, transliterate } from '../../quran/pronunciation/transliterate';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useTranslation } from '../../i18n/translation';
 import { EM } from '../../quran/mushaf/metrics';
 import { partOfVerse } from '../../quran/mushaf/part';
 import { reflow } from '../../quran/mushaf/typeset';
 import { TAJWEED_GROUPS, type TajweedGroup } from '../../quran/pronunciation/tajweed-groups';
 import { verseKey, type VerseKey } from '../../quran/verse-key';
-import { DirectionView } from '../../ui/direction';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
@@ -35,9 +35,9 @@ function Example({ group }: { group: TajweedGroup }): ReactElement {
   const tokens = mushaf?.verse(key).filter(({ word }) => word === number) ?? [];
   const [line] = reflow(tokens, (BOX.width / SIZE) * EM, 'centre');
   return (
-    <DirectionView direction="ltr" style={BOX}>
+    <View style={BOX}>
       {mushaf && <LineInk line={line} size={SIZE} height={BOX.height} draw={mushaf.draw} paint={paint} />}
-    </DirectionView>
+    </View>
   );
 }
 

@@ -1,6 +1,6 @@
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
+import { useTranslation } from '../../i18n/translation';
 import { textOfRuns, transliterate, type Run } from '../../quran/pronunciation/transliterate';
 import type { VerseKey } from '../../quran/verse-key';
 import { Button } from '../../ui/button';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../i18n/translation';
 import { spellOut } from '../../quran/pronunciation/spell-out';
 import { capitalise } from '../../quran/pronunciation/transliterate';
 import { DirectionView } from '../../ui/direction';

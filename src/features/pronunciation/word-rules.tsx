@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/translation';
 import { rulesByLetter } from '../../quran/pronunciation/spell-out';
 import { GROUP_OF_RULE } from '../../quran/pronunciation/tajweed-groups';
 import { capitalise } from '../../quran/pronunciation/transliterate';

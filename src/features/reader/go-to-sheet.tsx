@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { asciiDigit } from '../../core/search/text/letters';
+import { useTranslation } from '../../i18n/translation';
 import { PAGES } from '../../quran/divisions';
 import { SURAH_COUNT, surahById } from '../../quran/surahs';
 import { surahOf, verseKey, verseOf } from '../../quran/verse-key';

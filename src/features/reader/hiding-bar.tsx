@@ -1,9 +1,9 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import X from 'lucide-react-native/icons/x';
+import EyeOff from '@lucide/icons/icons/eye-off';
+import X from '@lucide/icons/icons/x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useTranslation } from '../../i18n/translation';
 import { Button, IconButton } from '../../ui/button';
 import { makeStyles } from '../../ui/theme';
 import { column, space } from '../../ui/tokens';

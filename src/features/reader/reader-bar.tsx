@@ -1,13 +1,13 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Play from 'lucide-react-native/icons/play';
-import Rows3 from 'lucide-react-native/icons/rows-3';
-import Search from 'lucide-react-native/icons/search';
-import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import BookOpen from '@lucide/icons/icons/book-open';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import Play from '@lucide/icons/icons/play';
+import Rows3 from '@lucide/icons/icons/rows-3';
+import Search from '@lucide/icons/icons/search';
+import Settings from '@lucide/icons/icons/settings';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useTranslation } from '../../i18n/translation';
 import { HIZBS, JUZS, PAGES } from '../../quran/divisions';
 import { surahOf, type VerseKey } from '../../quran/verse-key';
 import { IconButton } from '../../ui/button';
@@ -59,13 +59,25 @@ function Whereabouts({ inline }: { inline?: boolean }): ReactElement {
   );
 }
 
-export function ReaderBar(): ReactElement {
+function ViewToggle(): ReactElement {
+  const { t } = useTranslation();
+  const { place } = useReader();
+  const inMushaf = useStore(place, ({ view }) => view === 'mushaf');
+  return (
+    <IconButton
+      icon={inMushaf ? Rows3 : BookOpen}
+      label={t(inMushaf ? 'reader.showVerses' : 'reader.showMushaf')}
+      onPress={place.toggleView}
+    />
+  );
+}
+
+export const ReaderBar = memo(function ReaderBar() {
   const { t } = useTranslation();
   const { player } = useServices();
   const navigation = useNavigate();
   const playFrom = usePlayFrom();
   const { place } = useReader();
-  const inMushaf = useStore(place, ({ view }) => view === 'mushaf');
   const { width, fontScale } = useWindowDimensions();
   const oneRow = width / fontScale >= ONE_ROW_WIDTH;
 
@@ -75,11 +87,7 @@ export function ReaderBar(): ReactElement {
 
   const actions = (
     <>
-      <IconButton
-        icon={inMushaf ? Rows3 : BookOpen}
-        label={t(inMushaf ? 'reader.showVerses' : 'reader.showMushaf')}
-        onPress={place.toggleView}
-      />
+      <ViewToggle />
       <IconButton icon={Play} label={t('player.playFromHere')} onPress={play} />
       <IconButton icon={Search} label={t('tabs.search')} onPress={search} />
       <IconButton icon={Settings} label={t('settings.title')} onPress={() => navigation.navigate('Settings')} />
@@ -96,7 +104,7 @@ export function ReaderBar(): ReactElement {
       {!oneRow && title}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   bar: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.line },

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
-import type { StoreApi } from 'zustand';
-import type { Reading } from '../../core/reading/reading';
+import { createStore, type StoreApi } from 'zustand';
+import { createReading, type Reading } from '../../core/reading/reading';
 import type { VerseKey } from '../../quran/verse-key';
 
 export type OpenSheet =
@@ -9,6 +9,11 @@ export type OpenSheet =
 export interface Reader extends Reading {
   sheet: StoreApi<OpenSheet>;
   openSheet(sheet: OpenSheet): void;
+}
+
+export function createReader(...sitting: Parameters<typeof createReading>): Reader {
+  const sheet = createStore<OpenSheet>(() => null);
+  return { ...createReading(...sitting), sheet, openSheet: (open) => sheet.setState(open, true) };
 }
 
 export const ReaderContext = createContext<Reader | null>(null);

@@ -1,52 +1,50 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { lazy, memo, Suspense, useCallback, useEffect, useState, type ComponentRef, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { createStore, useStore } from 'zustand';
-import { createReading } from '../../core/reading/reading';
-import { useSize } from '../../ui/use-size';
+import { memo, useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { createPieces } from '../../quran/pieces';
 import type { Routes } from '../common/routes';
 import { Paper } from '../common/screen';
 import { useServices } from '../common/services';
+import { useSheetCode } from '../common/use-sheet-code';
 import { TranslationNotice } from '../downloads/translation-notice';
 import { MiniPlayer } from '../player/mini-player';
 import { HidingBar } from './hiding-bar';
-import { MushafPager } from './mushaf/mushaf-pager';
 import { ReaderBar } from './reader-bar';
-import { ReaderContext, useReader, type OpenSheet, type Reader } from './reader-context';
-import { VerseView } from './verses/verse-view';
+import { createReader, ReaderContext, useReader, type OpenSheet } from './reader-context';
+import { ReaderView } from './reader-view';
+import { OtherViewWarmUp } from './reader-warm-up';
 
-const ReaderSheet = lazy(() => import('./reader-sheet'));
+const sheets = createPieces(() => import('./reader-sheet'));
 
-function OpenedSheet(): ReactElement {
+function LoadedSheet(open: NonNullable<OpenSheet>): ReactNode {
+  const { openSheet } = useReader();
+  const code = useSheetCode(sheets, () => openSheet(null));
+  return code && <code.ReaderSheet {...open} />;
+}
+
+function OpenedSheet(): ReactNode {
   const open = useStore(useReader().sheet);
-  return <Suspense>{open && <ReaderSheet {...open} />}</Suspense>;
+  return open && <LoadedSheet {...open} />;
 }
 
 const ReaderBody = memo(function ReaderBody() {
   const inMushaf = useStore(useReader().place, ({ view }) => view === 'mushaf');
-  const [size, onLayout] = useSize();
   const [bare, setBare] = useState(false);
   const toggleBars = useCallback(() => setBare((was) => !was), []);
   const bars = !(bare && inMushaf);
-  // In a browser, `onLayout` comes only after the first paint.
-  const measure = useCallback(
-    (view: ComponentRef<typeof View> | null) =>
-      void (view && onLayout({ nativeEvent: { layout: view.getBoundingClientRect() } })),
-    [onLayout],
-  );
   return (
     <Paper>
       <View style={!bars && styles.hidden}>
         <ReaderBar />
       </View>
       {!inMushaf && <TranslationNotice />}
-      <View testID="reader" ref={Platform.OS === 'web' ? measure : undefined} onLayout={onLayout} style={styles.page}>
-        {size && (inMushaf ? <MushafPager {...size} onTap={toggleBars} /> : <VerseView {...size} />)}
-      </View>
+      <ReaderView inMushaf={inMushaf} onTap={toggleBars} />
       <HidingBar />
       {bars && <MiniPlayer />}
       <OpenedSheet />
+      <OtherViewWarmUp />
     </Paper>
   );
 });
@@ -56,19 +54,12 @@ export function ReaderScreen({
   navigation,
 }: NativeStackScreenProps<Routes, 'Reader'>): ReactElement {
   const services = useServices();
-  const [reader] = useState((): Reader => {
+  const [reader] = useState(() => {
     const start = { verse: params.verse, view: params.view ?? services.bookmark.getState().reading?.view ?? 'verse' };
-    const sheet = createStore<OpenSheet>(() => null);
-    return {
-      // The address follows the reader, so that a reload or a shared link opens the same place.
-      ...createReading(
-        services,
-        start,
-        ({ verse, view }) => navigation.isFocused() && navigation.setParams({ verse, view, reached: true }),
-      ),
-      sheet,
-      openSheet: (open) => sheet.setState(open, true),
-    };
+    // The address follows the reader, so that a reload or a shared link opens the same place.
+    return createReader(services, start, ({ verse, view }) => {
+      if (navigation.isFocused()) navigation.setParams({ verse, view, reached: true });
+    });
   });
 
   useFocusEffect(reader.attend);
@@ -83,4 +74,4 @@ export function ReaderScreen({
   );
 }
 
-const styles = StyleSheet.create({ page: { flex: 1, overflow: 'hidden' }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

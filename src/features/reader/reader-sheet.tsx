@@ -6,7 +6,7 @@ import { GoToSheet } from './go-to-sheet';
 import { useReader, type OpenSheet } from './reader-context';
 import { VerseSheet } from './verse-sheet';
 
-export default function ReaderSheet(open: NonNullable<OpenSheet>): ReactElement {
+export function ReaderSheet(open: NonNullable<OpenSheet>): ReactElement {
   const { openSheet, place } = useReader();
   const onClose = (): void => openSheet(null);
   const goThen =

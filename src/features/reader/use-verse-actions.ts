@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/translation';
 import type { VerseKey } from '../../quran/verse-key';
 import { useServices } from '../common/services';
 import { useSharedText } from '../library/use-shared-text';

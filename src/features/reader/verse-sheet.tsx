@@ -1,11 +1,11 @@
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import BookOpenText from 'lucide-react-native/icons/book-open-text';
-import Copy from 'lucide-react-native/icons/copy';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import Play from 'lucide-react-native/icons/play';
-import WholeWord from 'lucide-react-native/icons/whole-word';
+import Bookmark from '@lucide/icons/icons/bookmark';
+import BookOpenText from '@lucide/icons/icons/book-open-text';
+import Copy from '@lucide/icons/icons/copy';
+import EyeOff from '@lucide/icons/icons/eye-off';
+import Play from '@lucide/icons/icons/play';
+import WholeWord from '@lucide/icons/icons/whole-word';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/translation';
 import type { VerseKey } from '../../quran/verse-key';
 import type { IconShape } from '../../ui/icon';
 import { Row } from '../../ui/row';

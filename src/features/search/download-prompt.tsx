@@ -1,6 +1,6 @@
-import Download from 'lucide-react-native/icons/download';
+import Download from '@lucide/icons/icons/download';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/translation';
 import { Row } from '../../ui/row';
 import { Divider } from '../../ui/section';
 import { useNavigate } from '../common/routes';

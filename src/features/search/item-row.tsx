@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/translation';
 import { Button } from '../../ui/button';
 import { Divider, Section } from '../../ui/section';
 import { joinFacts } from '../common/names';

@@ -1,8 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import type { Results } from '../../core/search/results';
+import { useTranslation } from '../../i18n/translation';
 import { EmptyState } from '../../ui/empty-state';
 import { ListCell } from '../../ui/list-cell';
 import { NotLoaded } from '../common/not-loaded';

@@ -1,9 +1,9 @@
 import { createContext, memo, use, useDeferredValue, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PackEntry } from '../../catalog/pack-entry';
 import type { ArabicHit, Span, TranslationHit } from '../../core/search/found';
 import type { Place } from '../../core/search/places/find-places';
+import { useTranslation } from '../../i18n/translation';
 import { transliterate } from '../../quran/pronunciation/transliterate';
 import type { VerseKey } from '../../quran/verse-key';
 import { NumberBadge } from '../../ui/ornaments/medallion';

@@ -1,9 +1,9 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
+import Search from '@lucide/icons/icons/search';
+import X from '@lucide/icons/icons/x';
 import { memo, useRef, type ComponentRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import type { Results, Scope } from '../../core/search/results';
+import { useTranslation } from '../../i18n/translation';
 import { sum } from '../../quran/numbers';
 import { Announcement } from '../../ui/announcement';
 import { IconButton } from '../../ui/button';

@@ -1,9 +1,9 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Ear from 'lucide-react-native/icons/ear';
-import Hash from 'lucide-react-native/icons/hash';
-import Languages from 'lucide-react-native/icons/languages';
+import BookOpen from '@lucide/icons/icons/book-open';
+import Ear from '@lucide/icons/icons/ear';
+import Hash from '@lucide/icons/icons/hash';
+import Languages from '@lucide/icons/icons/languages';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/translation';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { useNames } from '../common/names';

@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PlaceFinder } from '../../core/search/places/find-places';
 import type { Search } from '../../core/search/search';
+import { useTranslation } from '../../i18n/translation';
 import { createPieces } from '../../quran/pieces';
 import { serviceHook } from '../common/services';
 import { usePiece } from '../common/use-piece';
@@ -24,12 +24,11 @@ interface Engine {
 
 /** This screen's search, once its code has loaded, and what finds places by their names in the interface language. */
 export function useEngine(): Engine {
-  const { i18n } = useTranslation();
+  const { i18n, language } = useTranslation();
   const { value: engine, retry } = usePiece(useLoader(), 0);
   const search = useMemo(() => engine?.newSearch(), [engine]);
   useEffect(() => search?.start(), [search]);
 
-  const { language } = i18n;
   const findPlaces = useMemo(() => engine?.createPlaceFinder(vocabularyOf(i18n, language)), [engine, i18n, language]);
   return { search, findPlaces, retry };
 }

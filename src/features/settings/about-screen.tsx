@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { useTranslation } from '../../i18n/translation';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { EnglishCaption } from '../../ui/text';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { fold } from '../../core/search/text/fold';
 import { LANGUAGES } from '../../i18n/languages';
+import { useTranslation } from '../../i18n/translation';
 import { FilterField } from '../../ui/filter-field';
 import { ChoiceRow, Row } from '../../ui/row';
 import { EnglishCaption, ScriptText } from '../../ui/text';
@@ -11,13 +11,11 @@ import { useServices } from '../common/services';
 
 /** The interface's languages. Choosing one changes the interface at once. */
 export function LanguageList(): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const { settings } = useServices();
   const [filter, setFilter] = useState('');
   // The order is fixed on opening, so that a row does not jump away from the finger that chose it.
-  const [ordered] = useState(() => [
-    ...new Set([...LANGUAGES.filter(({ code }) => code === i18n.language), ...LANGUAGES]),
-  ]);
+  const [ordered] = useState(() => [...new Set([...LANGUAGES.filter(({ code }) => code === language), ...LANGUAGES])]);
   const shown = ordered.filter(({ name, englishName }) => fold(`${name} ${englishName}`).includes(fold(filter)));
   return (
     <>
@@ -28,7 +26,7 @@ export function LanguageList(): ReactElement {
           {shown.map(({ code, name, englishName, direction }) => (
             <ChoiceRow
               key={code}
-              chosen={code === i18n.language}
+              chosen={code === language}
               onPress={() => void settings.set({ uiLanguage: code })}
               label={
                 <ScriptText language={code} direction={direction} align="layout" size={typeScale.heading}>

@@ -1,7 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../i18n/translation';
 import { Chips } from '../../ui/choices';
 import { Icon } from '../../ui/icon';
 import { band } from '../../ui/ornaments/compositions';

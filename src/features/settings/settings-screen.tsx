@@ -1,12 +1,12 @@
-import BookText from 'lucide-react-native/icons/book-text';
-import Download from 'lucide-react-native/icons/download';
-import Info from 'lucide-react-native/icons/info';
-import Languages from 'lucide-react-native/icons/languages';
+import BookText from '@lucide/icons/icons/book-text';
+import Download from '@lucide/icons/icons/download';
+import Info from '@lucide/icons/icons/info';
+import Languages from '@lucide/icons/icons/languages';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { packState } from '../../core/downloads/pack-state';
 import { matchLanguage } from '../../i18n/languages';
+import { useTranslation } from '../../i18n/translation';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { joinFacts } from '../common/names';
@@ -20,7 +20,7 @@ import { LookSettings } from './look-settings';
 import { SizeSettings } from './size-settings';
 
 export function SettingsScreen(): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const { navigate } = useNavigate();
   const packs = useStore(useServices().packs);
   const translations = useSettings((settings) => settings.translationIds)
@@ -31,7 +31,7 @@ export function SettingsScreen(): ReactElement {
       <Row
         icon={Languages}
         label={t('settings.language')}
-        detail={matchLanguage([i18n.language]).name}
+        detail={matchLanguage([language]).name}
         chevron
         onPress={() => navigate('Language')}
       />

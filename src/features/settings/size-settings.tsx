@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ARABIC_SIZE, TRANSLATION_SIZE } from '../../core/settings/settings';
+import { useTranslation } from '../../i18n/translation';
 import { FIRST_VERSE } from '../../quran/verse-key';
 import { SwitchRow } from '../../ui/row';
 import { Section } from '../../ui/section';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PackEntry } from '../../catalog/pack-entry';
+import { useTranslation } from '../../i18n/translation';
 import { Sheet } from '../../ui/sheet';
 import { useServices, useSettings } from '../common/services';
 import { PackPicker } from '../downloads/pack-picker';

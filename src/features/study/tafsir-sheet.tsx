@@ -1,10 +1,10 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { commentaryOn } from '../../catalog/tafsir-pack';
 import { rangeLabel } from '../../core/records/share-text';
+import { useTranslation } from '../../i18n/translation';
 import { nextVerse, previousVerse, type VerseKey } from '../../quran/verse-key';
 import { Button, IconButton } from '../../ui/button';
 import { Section } from '../../ui/section';

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { occurrencesOf } from '../../core/search/arabic/occurrences';
+import { useTranslation } from '../../i18n/translation';
 import { createPieces } from '../../quran/pieces';
 import type { VerseKey } from '../../quran/verse-key';
 import { Button } from '../../ui/button';

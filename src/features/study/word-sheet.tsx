@@ -1,9 +1,9 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { meaningOfWord, meaningsOf } from '../../catalog/words-pack';
+import { useTranslation } from '../../i18n/translation';
 import { EM } from '../../quran/mushaf/metrics';
 import type { VerseKey } from '../../quran/verse-key';
 import { wordsOf } from '../../quran/words';

@@ -1,9 +1,9 @@
-import Volume2 from 'lucide-react-native/icons/volume-2';
+import Volume2 from '@lucide/icons/icons/volume-2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { hasVerse, type AudioSource } from '../../catalog/audio-source';
 import { timingOfWord, timingsOf } from '../../catalog/timings-pack';
 import { openTimings } from '../../core/reading/timings';
+import { useTranslation } from '../../i18n/translation';
 import type { VerseKey } from '../../quran/verse-key';
 import { Button } from '../../ui/button';
 import { useServices } from '../common/services';

@@ -4,9 +4,8 @@ import type { DrawGlyph } from '../../quran/mushaf/outlines';
 import type { Token } from '../../quran/mushaf/part';
 import type { Paint } from '../../quran/mushaf/paths';
 import { naturalWidth, setLine } from '../../quran/mushaf/typeset';
-import { DirectionView } from '../../ui/direction';
 import type { ColorRole } from '../../ui/palettes';
-import { boxStyle, LineInk, QURAN_LEADING } from './quran-line';
+import { LineInk, QURAN_LEADING } from './quran-line';
 import { usePlainPaint } from './use-mushaf';
 
 interface PhraseProps {
@@ -22,10 +21,5 @@ interface PhraseProps {
 export function Phrase({ tokens, draw, size, height = size * QURAN_LEADING, color, paint }: PhraseProps): ReactElement {
   const plain = usePlainPaint(color);
   const line = useMemo(() => setLine(tokens, Math.max(naturalWidth(tokens), EM / 2), 'centre'), [tokens]);
-  const box = { line, size, height };
-  return (
-    <DirectionView direction="ltr" style={boxStyle(box)}>
-      <LineInk {...box} draw={draw} paint={paint ?? plain} />
-    </DirectionView>
-  );
+  return <LineInk {...{ line, size, height, draw }} paint={paint ?? plain} />;
 }

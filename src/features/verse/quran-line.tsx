@@ -6,7 +6,7 @@ import { linePaths, type Paint } from '../../quran/mushaf/paths';
 import type { PlacedToken, SetLine } from '../../quran/mushaf/typeset';
 import type { ColorRole } from '../../ui/palettes';
 import { useTheme } from '../../ui/theme';
-import { Ink } from './ink';
+import { Vector } from '../../ui/vector';
 
 /** Line height of reflowed Quran text, as a multiple of its size. */
 export const QURAN_LEADING = 2;
@@ -27,46 +27,51 @@ export const boxStyle = (box: LineBox): { width: number; height: number } => ({
 });
 
 const INK_HEIGHT = INK_ABOVE + INK_BELOW;
-const FLOATING = { position: 'absolute', pointerEvents: 'none' } as const;
+
+export interface LineInkProps extends LineBox {
+  draw: DrawGlyph;
+  paint: Paint;
+  testID?: string;
+}
 
 /**
- * A line's outlines, in one Svg because Android draws each into a bitmap of its own size. The Svg overhangs the line's
- * box so that no mark is clipped. Like `Behind`, it belongs in a left-to-right view of `boxStyle`.
+ * A line's outlines, in one Svg because Android draws each into a bitmap of its own size. It takes the room of
+ * `boxStyle`, and overhangs it so that no mark is clipped.
  */
-export const LineInk = memo(function LineInk({
-  draw,
-  paint,
-  line,
-  size,
-  height,
-}: LineBox & { draw: DrawGlyph; paint: Paint }) {
+export const LineInk = memo(function LineInk({ draw, paint, line, size, height, testID }: LineInkProps) {
   const paths = useMemo(() => linePaths(line.tokens, draw, paint), [line, draw, paint]);
   const inkWidth = line.width + 2 * INK_BESIDE;
   const [unit, inkHeight] = [unitOf({ line, size }), (INK_HEIGHT * size) / EM];
-  const frame = {
-    ...FLOATING,
-    left: -INK_BESIDE * unit,
-    top: (height - inkHeight) / 2,
-    width: inkWidth * unit,
-    height: inkHeight,
-  };
-  return <Ink frame={frame} viewBox={`${-INK_BESIDE} ${-INK_ABOVE} ${inkWidth} ${INK_HEIGHT}`} paths={paths} />;
+  return (
+    <Vector
+      width={inkWidth * unit}
+      height={inkHeight}
+      overhang={{ x: INK_BESIDE * unit, y: (inkHeight - height) / 2 }}
+      viewBox={`${-INK_BESIDE} ${-INK_ABOVE} ${inkWidth} ${INK_HEIGHT}`}
+      shapes={paths.map(([fill, d]) => ['path', { d, fill }])}
+      testID={testID}
+    />
+  );
 });
 
-/** A tint behind a run of a line's tokens. It is a view of its own, so moving it redraws no outline. */
-export function Behind({
-  tokens,
-  color,
-  ...box
-}: LineBox & { tokens: readonly PlacedToken[]; color: ColorRole }): ReactElement | null {
+interface BehindProps extends LineBox {
+  tokens: readonly PlacedToken[];
+  color: ColorRole;
+  /** Where the line begins in the view that holds it. */
+  top?: number;
+}
+
+/**
+ * A tint behind a run of a line's tokens. It is a view of its own, so moving it redraws no outline. It belongs in a
+ * left-to-right view as wide as the line.
+ */
+export function Behind({ tokens, color, top = 0, ...box }: BehindProps): ReactElement | null {
   const { colors } = useTheme();
   if (tokens.length === 0) return null;
   const left = tokens[tokens.length - 1].left - box.line.gap / 2;
   const right = tokens[0].left + tokens[0].width + box.line.gap / 2;
-  const place = { left: left * unitOf(box), width: (right - left) * unitOf(box), backgroundColor: colors[color] };
-  return <View testID={`quran-${color}`} style={[styles.tint, place]} />;
+  const place = { top: top + 1, height: box.height - 2, left: left * unitOf(box), width: (right - left) * unitOf(box) };
+  return <View testID={`quran-${color}`} style={[styles.tint, place, { backgroundColor: colors[color] }]} />;
 }
 
-const styles = StyleSheet.create({
-  tint: { ...FLOATING, top: 1, bottom: 1, borderRadius: 4 },
-});
+const styles = StyleSheet.create({ tint: { position: 'absolute', pointerEvents: 'none', borderRadius: 4 } });

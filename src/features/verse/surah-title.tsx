@@ -21,6 +21,8 @@ interface OpeningProps {
 /** The basmala is this many times as wide as its size. */
 const BASMALA_EMS = 8.5;
 
+export const basmalaSize = (size: number, width: number): number => Math.min(size, width / BASMALA_EMS);
+
 /** A surah's name in its frame, as the mushaf prints it. */
 export const SurahTitle = memo(function SurahTitle({
   mushaf,
@@ -41,12 +43,7 @@ export const Basmala = memo(function Basmala({ mushaf, surah, width, size }: Ope
   const { paint } = useTajweed(partOfVerse(FIRST_VERSE), usePlainPaint());
   return (
     <View {...spokenAs(useVerseText(FIRST_VERSE))}>
-      <Phrase
-        tokens={mushaf.basmala(surah)}
-        draw={mushaf.draw}
-        paint={paint}
-        size={Math.min(size, width / BASMALA_EMS)}
-      />
+      <Phrase tokens={mushaf.basmala(surah)} draw={mushaf.draw} paint={paint} size={basmalaSize(size, width)} />
     </View>
   );
 });

@@ -1,4 +1,4 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EM } from '../../quran/mushaf/metrics';

@@ -1,8 +1,9 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import type { ColorRole } from '../palettes';
 import { useTheme } from '../theme';
+import { Vector } from '../vector';
+import type { VectorShape } from '../vector-props';
 import type { Composition } from './compositions';
 import { pathData } from './geometry';
 import { ornamentOf } from './ornament';
@@ -19,15 +20,14 @@ const STROKE = 1;
 const Drawing = memo(function Drawing({ composition, width, height, color = 'accent' }: DrawingProps) {
   const { colors, palette } = useTheme();
   const { line, solid, tint } = composition(ornamentOf(palette), width - 2 * STROKE, height - 2 * STROKE);
-  return (
-    <View aria-hidden style={styles.drawing}>
-      <Svg width={width} height={height} viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
-        {!!tint?.length && <Path d={pathData(tint)} fill={colors[color]} fillOpacity={0.14} />}
-        {!!solid?.length && <Path d={pathData(solid)} fill={colors[color]} />}
-        {!!line?.length && <Path d={pathData(line)} fill="none" stroke={colors[color]} strokeWidth={STROKE} />}
-      </Svg>
-    </View>
-  );
+  const path = (outline: typeof line, paint: object): VectorShape[] =>
+    outline?.length ? [['path', { d: pathData(outline), ...paint }]] : [];
+  const shapes = [
+    ...path(tint, { fill: colors[color], fillOpacity: 0.14 }),
+    ...path(solid, { fill: colors[color] }),
+    ...path(line, { fill: 'none', stroke: colors[color], strokeWidth: STROKE }),
+  ];
+  return <Vector backdrop {...{ width, height, shapes }} viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`} />;
 });
 
 /** Draws a composition of the chosen style's ornament, with any children in its middle. */
@@ -40,7 +40,4 @@ export function Ornamented({ children, ...drawing }: DrawingProps & { children?:
   );
 }
 
-const styles = StyleSheet.create({
-  box: { alignItems: 'center', justifyContent: 'center' },
-  drawing: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-});
+const styles = StyleSheet.create({ box: { alignItems: 'center', justifyContent: 'center' } });

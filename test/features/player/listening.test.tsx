@@ -4,8 +4,7 @@ import { packState } from '../../../src/core/downloads/pack-state';
 import { AudioDownloadsSection } from '../../../src/features/player/audio-downloads-section';
 import { MiniPlayer } from '../../../src/features/player/mini-player';
 import { PlayerScreen } from '../../../src/features/player/player-screen';
-import { AudioSetupHost } from '../../../src/features/player/setup-host';
-import { AudioSetupSheet } from '../../../src/features/player/setup-sheet';
+import { AudioSetupHost } from '../../../src/shell/later-screens';
 import { usePlayFrom } from '../../../src/features/player/use-play-from';
 import { Button } from '../../../src/ui/button';
 import { ENGLISH, key, nameOf, RECITER } from '../../core/player/listener';
@@ -45,9 +44,7 @@ async function show(element: ReactElement, { online = true } = {}) {
     <>
       <Listen />
       {element}
-      <AudioSetupHost>
-        <AudioSetupSheet />
-      </AudioSetupHost>
+      <AudioSetupHost />
     </>,
     { network },
   );

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../i18n/translation';
 import { HIZBS, JUZS, PAGES } from '../../../quran/divisions';
 import { fitPage } from '../../../quran/mushaf/page-layout';
 import { surahOf } from '../../../quran/verse-key';

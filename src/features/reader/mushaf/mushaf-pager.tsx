@@ -1,10 +1,11 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { startTransition, useReducer, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../i18n/translation';
 import { IconButton } from '../../../ui/button';
 import { DirectionView } from '../../../ui/direction';
+import { useAfter } from '../../../ui/use-after';
 import type { Size } from '../../../ui/use-size';
 import { useKeys } from '../../common/use-keys';
 import { useReader } from '../reader-context';
@@ -29,39 +30,37 @@ function Spreads({
   const { place } = useReader();
   const [reached, setReached] = useState<number>();
   // The next page is drawn already, so nothing that a turn changes need hold up its paint.
-  const [{ spreads, opening, pagesOf, attach, onDrawn, onScroll, turn }] = useState(() =>
+  const [{ count, opening, pagesOf, offsetOf, attach, onDrawn, onScroll, turn }] = useState(() =>
     createPaging(place, { width, perSpread, onLeap, onReached: (spread) => startTransition(() => setReached(spread)) }),
   );
   const current = reached ?? opening;
   const [next, previous] = [() => turn(1), () => turn(-1)];
   useKeys({ ArrowLeft: next, PageDown: next, ArrowRight: previous, PageUp: previous });
 
+  // The spreads on either side wait until the one in view has been painted.
+  const drawn = useAfter(true) ? [current + 1, current, current - 1].filter((at) => at >= 1 && at <= count) : [current];
   const pageWidth = perSpread === 1 ? width : Math.min(width / 2, height * PAGE_SHAPE);
   return (
     <DirectionView direction="ltr" style={styles.fill}>
-      <FlatList
+      <ScrollView
         ref={attach}
         testID="mushaf-pager"
-        data={spreads}
-        keyExtractor={String}
-        renderItem={({ item }) => (
-          <View ref={() => onDrawn(item)} style={[styles.spread, { width }]}>
-            {pagesOf(item).map((page) => (
-              <MushafPage key={page} {...{ page, height, onTap }} width={pageWidth} current={item === current} />
-            ))}
-          </View>
-        )}
-        getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
-        initialScrollIndex={spreads.indexOf(opening)}
-        initialNumToRender={1}
-        maxToRenderPerBatch={1}
-        windowSize={2.5}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
+        contentOffset={{ x: offsetOf(opening), y: 0 }}
+        contentContainerStyle={{ width: count * width, paddingLeft: offsetOf(drawn[0]) }}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.x)}
-      />
+      >
+        {drawn.map((spread) => (
+          <View key={spread} ref={() => onDrawn(spread)} style={[styles.spread, { width }]}>
+            {pagesOf(spread).map((page) => (
+              <MushafPage key={page} {...{ page, height, onTap }} width={pageWidth} current={spread === current} />
+            ))}
+          </View>
+        ))}
+      </ScrollView>
       <IconButton
         icon={ChevronRight}
         color="inkSoft"
@@ -74,7 +73,7 @@ function Spreads({
         icon={ChevronLeft}
         color="inkSoft"
         label={t('reader.nextPage')}
-        disabled={current === spreads[0]}
+        disabled={current === count}
         onPress={next}
         style={styles.next}
       />

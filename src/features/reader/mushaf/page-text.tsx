@@ -1,5 +1,5 @@
-import { useEffect, useMemo, useRef, useState, type ComponentRef, type ReactElement } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { EM, MEASURE } from '../../../quran/mushaf/metrics';
 import type { Mushaf } from '../../../quran/mushaf/mushaf';
 import {
@@ -9,7 +9,6 @@ import {
   openingMeasure,
   printedRows,
   reflowedRows,
-  versesOn,
 } from '../../../quran/mushaf/page-layout';
 import type { Paint } from '../../../quran/mushaf/paths';
 import { frameThickness, pageFrame } from '../../../ui/ornaments/compositions';
@@ -17,11 +16,11 @@ import { Ornamented } from '../../../ui/ornaments/ornamented';
 import { space } from '../../../ui/tokens';
 import type { Size } from '../../../ui/use-size';
 import { Basmala, SurahTitle } from '../../verse/surah-title';
-import { isNear, roughly } from '../near';
-import { useReader } from '../reader-context';
-import { ReaderLine } from '../reader-line';
-import { TOUCH_ONLY, TouchedLines } from '../touched-lines';
+import { isNear } from '../lines/near';
+import { ReaderLines } from '../lines/reader-lines';
+import { TOUCH_ONLY } from '../lines/touched-lines';
 import { PageVerses } from './page-verses';
+import { ScrollingPage } from './scrolling-page';
 
 /** The frame of the opening pages, as its height over its width. */
 const FRAME_SHAPE = { least: 1.25, most: 1.6 };
@@ -47,7 +46,6 @@ export function PageText({
   current,
   onTap,
 }: PageTextProps): ReactElement {
-  const { place } = useReader();
   const lines = useMemo(() => mushaf.page(page), [mushaf, page]);
 
   const framed = isOpeningPage(page) && !largeSize;
@@ -62,64 +60,31 @@ export function PageText({
     : fitPage(width, height);
   const fit = largeSize ? fitLargeText(width, largeSize) : printedFit;
   const { size, rowHeight } = fit;
+  const setLines = useMemo(() => rows.map((row) => (row.kind === 'text' ? row.line : undefined)), [rows]);
 
-  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [scrolled, setScrolled] = useState(0);
-  const scrolls = rows.length * rowHeight > height + 1;
-  useEffect(() => {
-    if (!scrolls) return;
-    function showVerse(): void {
-      const row = rows.findIndex((each) => versesOn(each).includes(place.getState().verse));
-      // A verse that opens a surah comes with the title and basmala above it.
-      const top =
-        rows
-          .slice(0, row)
-          .map(({ kind }) => kind)
-          .lastIndexOf('text') + 1;
-      if (row >= 0) scroller.current?.scrollTo({ y: top * rowHeight, animated: false });
-    }
-    showVerse();
-    return place.subscribe((now, before) => now.jumps !== before.jumps && showVerse());
-  }, [place, rows, rowHeight, scrolls]);
+  function titleAt(index: number): ReactNode {
+    const row = rows[index];
+    if (row.kind === 'text') return null;
+    const opening = { mushaf, surah: row.surah, width: fit.width };
+    if (row.kind === 'basmala') return <Basmala {...opening} size={size} />;
+    return <SurahTitle {...opening} height={Math.min(rowHeight - 2, fit.width / 7.5)} />;
+  }
 
-  const text = (
-    <View style={{ width: fit.width }}>
-      <TouchedLines
-        lines={rows.map((row) => (row.kind === 'text' ? row.line : undefined))}
-        height={rowHeight}
-        {...{ size, onTap }}
-      >
-        {rows.map((row, index) =>
-          row.kind === 'text' && isNear(index * rowHeight, scrolled, height) ? (
-            <ReaderLine key={index} line={row.line} height={rowHeight} draw={mushaf.draw} {...{ size, paint }} />
-          ) : (
-            <View key={index} aria-hidden style={[styles.centred, { height: rowHeight }]}>
-              {row.kind === 'header' && (
-                <SurahTitle
-                  mushaf={mushaf}
-                  surah={row.surah}
-                  width={fit.width}
-                  height={Math.min(rowHeight - 2, fit.width / 7.5)}
-                />
-              )}
-              {row.kind === 'basmala' && <Basmala mushaf={mushaf} surah={row.surah} size={size} width={fit.width} />}
-            </View>
-          ),
-        )}
-      </TouchedLines>
-      {current && <PageVerses rows={rows} fit={fit} />}
-    </View>
-  );
-  return (
-    <ScrollView
-      ref={scroller}
-      alwaysBounceVertical={false}
-      contentContainerStyle={styles.grow}
-      scrollEventThrottle={100}
-      onScrollBeginDrag={() => place.scrolled()}
-      onScroll={({ nativeEvent }) => setScrolled(roughly(nativeEvent.contentOffset.y))}
-    >
-      <Pressable {...TOUCH_ONLY} onPress={onTap} style={[styles.grow, styles.centred]}>
+  function sheet(scrolled: number): ReactElement {
+    const text = (
+      <View style={{ width: fit.width }}>
+        <ReaderLines
+          {...{ size, paint, titleAt, onTap }}
+          lines={setLines}
+          height={rowHeight}
+          draw={mushaf.draw}
+          isNear={(y) => isNear(y, scrolled, height)}
+        />
+        {current && <PageVerses rows={rows} fit={fit} />}
+      </View>
+    );
+    return (
+      <Pressable {...TOUCH_ONLY} onPress={onTap} style={styles.sheet}>
         {framed ? (
           <Ornamented composition={pageFrame} width={frameWidth} height={frameHeight}>
             {text}
@@ -128,11 +93,13 @@ export function PageText({
           text
         )}
       </Pressable>
-    </ScrollView>
-  );
+    );
+  }
+
+  const fits = Math.max(rows.length * rowHeight, framed ? frameHeight : 0) <= height + 1;
+  return fits ? sheet(0) : <ScrollingPage {...{ rows, rowHeight }}>{sheet}</ScrollingPage>;
 }
 
 const styles = StyleSheet.create({
-  grow: { flexGrow: 1 },
-  centred: { alignItems: 'center', justifyContent: 'center', outlineWidth: 0 },
+  sheet: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', outlineWidth: 0 },
 });

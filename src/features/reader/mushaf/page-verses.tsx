@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useTranslation } from '../../../i18n/translation';
 import { versesOn, type PageFit, type Row } from '../../../quran/mushaf/page-layout';
 import { FIRST_VERSE, verseOf, type VerseKey } from '../../../quran/verse-key';
 import { useTheme } from '../../../ui/theme';

@@ -1,15 +1,19 @@
-import type { FlatList } from 'react-native';
 import type { PlaceStore } from '../../../core/reading/place';
 import { PAGES } from '../../../quran/divisions';
 import { range } from '../../../quran/numbers';
 
+interface Scroller {
+  scrollTo(to: { x: number; animated: boolean }): void;
+}
+
 /** Keeps a pager and the place in step. A spread is what is on screen at once: one page, or two facing. */
 export interface Paging {
-  /** A horizontal list cannot be told to run right to left without a restart, so it holds the book backwards. */
-  spreads: number[];
+  count: number;
   opening: number;
   pagesOf(spread: number): number[];
-  attach(list: FlatList<number> | null): () => void;
+  /** A scroll view cannot be told to run right to left without a restart, so it holds the book backwards. */
+  offsetOf(spread: number): number;
+  attach(list: Scroller | null): () => void;
   /** A spread is in the list until the returned function is called. */
   onDrawn(spread: number): () => void;
   onScroll(offset: number): void;
@@ -29,7 +33,7 @@ export function createPaging(place: PlaceStore, { width, perSpread, onReached, o
   const pagesOf = (spread: number): number[] => range((spread - 1) * perSpread + 1, spread * perSpread);
   const offsetOf = (spread: number): number => (count - spread) * width;
   const wanted = (): number => Math.ceil(PAGES.of(place.getState().verse) / perSpread);
-  let list: FlatList<number> | null = null;
+  let list: Scroller | null = null;
   const drawn = new Set<number>();
   let shown = wanted();
   // Until the list has scrolled to its opening spread, it reports the last page of the book.
@@ -44,16 +48,17 @@ export function createPaging(place: PlaceStore, { width, perSpread, onReached, o
 
   function show(spread: number): void {
     shown = spread;
-    list?.scrollToOffset({ offset: offsetOf(spread), animated: false });
+    list?.scrollTo({ x: offsetOf(spread), animated: false });
   }
 
   return {
-    spreads: range(1, count).reverse(),
+    count,
     opening: shown,
     pagesOf,
+    offsetOf,
     attach(attached) {
       list = attached;
-      // By itself, a list in a browser would go to its opening spread only some frames later.
+      // A scroll view in a browser takes no `contentOffset`.
       show(shown);
       report();
       const unsubscribe = place.subscribe(({ jumps }, before) => {

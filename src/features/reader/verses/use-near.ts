@@ -3,7 +3,7 @@ import type { Mushaf } from '../../../quran/mushaf/mushaf';
 import type { Token } from '../../../quran/mushaf/part';
 import type { Paint } from '../../../quran/mushaf/paths';
 import type { VerseKey } from '../../../quran/verse-key';
-import { isNear, roughly } from '../near';
+import { isNear, roughly } from '../lines/near';
 import type { Scrolling } from './scrolling';
 
 export interface RowPlace {

@@ -1,13 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { EM } from '../../../quran/mushaf/metrics';
 import { reflow } from '../../../quran/mushaf/typeset';
 import { DirectionView } from '../../../ui/direction';
 import { QURAN_LEADING } from '../../verse/quran-line';
 import { spokenAs } from '../../verse/spoken';
 import { useVerseText } from '../../verse/use-mushaf';
-import { ReaderLine } from '../reader-line';
-import { TouchedLines } from '../touched-lines';
+import { ReaderLines } from '../lines/reader-lines';
 import { useNear, type ArabicProps } from './use-near';
 
 export function VerseLines(props: ArabicProps): ReactElement {
@@ -17,15 +15,7 @@ export function VerseLines(props: ArabicProps): ReactElement {
   const isNear = useNear(props, lines.length * height);
   return (
     <DirectionView direction="ltr" {...spokenAs(useVerseText(verse))}>
-      <TouchedLines {...{ lines, size, height, onTap }}>
-        {lines.map((line, index) =>
-          isNear(index * height) ? (
-            <ReaderLine key={index} {...{ line, size, height, paint }} draw={mushaf.draw} />
-          ) : (
-            <View key={index} style={{ height }} />
-          ),
-        )}
-      </TouchedLines>
+      <ReaderLines {...{ lines, size, height, paint, isNear, onTap }} draw={mushaf.draw} />
     </DirectionView>
   );
 }

@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { surahOf, verseOf, versesOfSurah, type VerseKey } from '../../../quran/verse-key';
+import { surahOf, verseOf, versesOfSurah } from '../../../quran/verse-key';
 import { ListCell } from '../../../ui/list-cell';
 import { useTheme } from '../../../ui/theme';
 import { COLUMN_WIDTH, space } from '../../../ui/tokens';
@@ -32,8 +32,9 @@ function SurahList({ surah, width, height }: Size & { surah: number }): ReactEle
   const painted = useAfter(!!mushaf && !waiting, 200);
   if (!mushaf || waiting) return <NotLoaded retry={retry} />;
 
-  // The list guesses heights by type. With a type of their own, earlier rows do not shift as the opening one is measured.
-  const isEarlier = (verse: VerseKey): boolean => verseOf(verse) < verseOf(opening);
+  const first = verseOf(opening) - 1;
+  // What is off the screen waits until the rest has been painted. Near a surah's end, anything may be on it.
+  const whole = painted || verses.length - first <= MOST_ROWS_SHOWN;
   const textWidth = Math.min(width, COLUMN_WIDTH) - 2 * space.lg;
   return (
     <View
@@ -47,20 +48,18 @@ function SurahList({ surah, width, height }: Size & { surah: number }): ReactEle
         testID="verse-list"
         data={verses}
         keyExtractor={String}
-        getItemType={(verse) => String(isEarlier(verse))}
-        renderItem={({ item }) =>
-          !painted && isEarlier(item) ? (
+        // The list guesses heights by type. With a type of their own, earlier rows do not shift as the first is measured.
+        getItemType={(_, index) => (index < first ? 'earlier' : 'later')}
+        renderItem={({ item, index }) =>
+          !whole && index < first ? (
             <View style={styles.unmeasured} />
           ) : (
             <VerseRow verse={item} width={textWidth} screenHeight={height} scrolling={scrolling} />
           )
         }
-        ListHeaderComponent={<SurahStart {...{ mushaf, surah }} width={textWidth} />}
-        ListFooterComponent={
-          painted || verses.length - verseOf(opening) < MOST_ROWS_SHOWN ? <SurahEnd surah={surah} /> : null
-        }
-        initialScrollIndex={verseOf(opening) - 1 || undefined}
-        // Rows off the screen wait until those on it have been painted.
+        ListHeaderComponent={<SurahStart {...{ mushaf, surah }} width={textWidth} drawn={whole || first === 0} />}
+        ListFooterComponent={whole ? <SurahEnd surah={surah} /> : null}
+        initialScrollIndex={first || undefined}
         drawDistance={painted ? height / 2 : 0}
         overrideProps={{ initialDrawBatchSize: 1 }}
         onCommitLayoutEffect={onLaidOut}
@@ -74,14 +73,14 @@ function SurahList({ surah, width, height }: Size & { surah: number }): ReactEle
 }
 
 /** One surah at a time. Whatever changes the rows' heights opens the list afresh, at the verse being read. */
-export function VerseView({ width, height }: Size): ReactElement {
+export const VerseView = memo(function VerseView({ width, height }: Size) {
   const surah = useStore(useReader().place, ({ verse }) => surahOf(verse));
   const { language } = useTheme();
   const rows = useSettings((now) =>
     [now.arabicSize, now.transSize, now.translationIds, now.showTranslit, now.translitScript, now.wordByWord].join(),
   );
   return <SurahList key={[surah, width, language, rows].join()} {...{ surah, width, height }} />;
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -16,9 +16,8 @@ import { WordTransliteration } from '../../pronunciation/word-transliteration';
 import { boxStyle, QURAN_LEADING } from '../../verse/quran-line';
 import { spokenAs } from '../../verse/spoken';
 import { useVerseText } from '../../verse/use-mushaf';
+import { ReaderLines } from '../lines/reader-lines';
 import { useReader } from '../reader-context';
-import { ReaderLine } from '../reader-line';
-import { TouchedLines } from '../touched-lines';
 import { useNear, type ArabicProps } from './use-near';
 
 /** The glosses' size beside the translation's, and their greatest width in ems. */
@@ -58,9 +57,7 @@ export function WordByWord(props: ArabicProps): ReactElement {
             style={boxStyle({ line, size, height })}
           >
             {isNear((blockHeight * index) / cells.length) && (
-              <TouchedLines lines={[line]} {...{ size, height, onTap }}>
-                <ReaderLine {...{ line, size, height, paint }} draw={mushaf.draw} />
-              </TouchedLines>
+              <ReaderLines lines={[line]} {...{ size, height, paint, onTap }} draw={mushaf.draw} />
             )}
           </View>
           <View style={{ maxWidth: glossSize * GLOSS.width }}>

@@ -1,10 +1,10 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, Pressable, type GestureResponderEvent } from 'react-native';
-import { wordsShown } from '../../core/reading/hiding';
-import type { Token } from '../../quran/mushaf/part';
-import { tokenAt, type SetLine } from '../../quran/mushaf/typeset';
-import { unitOf } from '../verse/quran-line';
-import { useReader } from './reader-context';
+import { wordsShown } from '../../../core/reading/hiding';
+import type { Token } from '../../../quran/mushaf/part';
+import { tokenAt, type SetLine } from '../../../quran/mushaf/typeset';
+import { unitOf } from '../../verse/quran-line';
+import { useReader } from '../reader-context';
 
 /** For touch alone: keyboards and screen readers reach the same actions through each verse's button. */
 export const TOUCH_ONLY = { accessible: false, focusable: false, tabIndex: -1 } as const;
@@ -12,11 +12,14 @@ export const TOUCH_ONLY = { accessible: false, focusable: false, tabIndex: -1 } 
 // A phone gives a touch's position within the innermost view that takes touches.
 const STYLE = { outlineWidth: 0, pointerEvents: Platform.OS === 'web' ? undefined : 'box-only' } as const;
 
-interface TouchedLinesProps {
+export interface Lines {
   /** One for each row, all of the same height. A title's row has none. */
   lines: readonly (SetLine | undefined)[];
   size: number;
   height: number;
+}
+
+export interface TouchedLinesProps extends Lines {
   /** A tap that reveals nothing. */
   onTap(token: Token | undefined): void;
   children: ReactNode;
