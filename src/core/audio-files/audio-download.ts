@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { AudioSourceSchema } from '../../catalog/audio-source';
+import { AudioSourceSchema, type AudioSource } from '../../catalog/audio-source';
 import { SizeSchema, VersionSchema } from '../../catalog/fields';
 import { FIRST_VERSE, VERSE_COUNT } from '../../quran/verse-key';
 import { FAILURES } from '../downloads/failure';
@@ -28,6 +28,16 @@ export type ChangeDownload = (change: (download: AudioDownload) => Partial<Audio
 
 export const pendingVerses = ({ wanted, have, lacking }: AudioDownload): VerseSet =>
   without(wanted, union(have, lacking));
+
+/** The reader cancelled it, or it does not fit. What it still lacks must then not hold up the next thing asked for. */
+export const isGivenUp = (download: AudioDownload | undefined): boolean =>
+  download?.failure === 'cancelled' || download?.failure === 'storage-full';
+
+export function afterAsking(held: AudioDownload | undefined, source: AudioSource, added: VerseSet): AudioDownload {
+  if (!held) return { source, version: source.version, wanted: added, have: [], lacking: [], bytes: 0 };
+  const wanted = union(isGivenUp(held) ? held.have : held.wanted, added);
+  return { ...held, source, wanted, lacking: [], failure: undefined };
+}
 
 const BASMALA = verseSet(FIRST_VERSE);
 

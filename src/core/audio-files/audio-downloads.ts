@@ -2,12 +2,13 @@ import * as v from 'valibot';
 import type { AudioSource } from '../../catalog/audio-source';
 import { failureOf, isNetworkFailure } from '../downloads/failure';
 import { onReconnect, type Connection } from '../downloads/reconnect';
-import { PART_SUFFIX, type Transfer } from '../downloads/transfer';
+import type { Transfer } from '../downloads/transfer';
 import { createKeyedTurns } from '../downloads/turns';
 import type { FilesPort } from '../ports/files';
 import type { StoragePort } from '../ports/storage';
 import { createStoredValue, type ReadableStore } from '../records/stored-value';
 import {
+  afterAsking,
   AudioDownloadSchema,
   keptAfterRemoving,
   pendingVerses,
@@ -16,9 +17,10 @@ import {
   type ChangeDownload,
 } from './audio-download';
 import { fetchVerses } from './fetch-verses';
-import { downloadedPath, sourceFolder } from './paths';
+import { downloadedPath } from './paths';
+import { removeUnwanted } from './remove-unwanted';
 import { recordedVerses } from './sizes';
-import { overlap, union, versesOf, without, type VerseSet } from './verse-set';
+import { overlap, versesOf, without, type VerseSet } from './verse-set';
 
 /** By source id. */
 export type AudioDownloadsState = Readonly<Record<string, AudioDownload>>;
@@ -27,7 +29,7 @@ export type AudioDownloadsState = Readonly<Record<string, AudioDownload>>;
 export interface AudioDownloads extends ReadableStore<AudioDownloadsState> {
   /** Restores the state, and goes on with what was interrupted. */
   load(): Promise<void>;
-  /** Gets those of `verses` that the source has, or else all that it has. */
+  /** Gets those of `verses` that the source has, or else all that it has. The rest of a given-up download is dropped. */
   download(source: AudioSource, verses?: VerseSet): Promise<void>;
   /** Goes on after a pause or a failure, and tries the files that failed again. */
   resume(sourceId: string): Promise<void>;
@@ -58,6 +60,9 @@ export function createAudioDownloads(ports: Ports): AudioDownloads {
     (id: string): ChangeDownload =>
     (change) =>
       void update((all) => (all[id] ? { ...all, [id]: { ...all[id], ...change(all[id]) } } : all));
+  const wantedOf = (id: string): VerseSet => store.getState()[id]?.wanted ?? [];
+  const hasShrunk = (id: string, before: VerseSet): boolean => without(before, wantedOf(id)).length > 0;
+  const tidy = (id: string): Promise<void> => removeUnwanted(ports.files, id, () => wantedOf(id)).catch(() => {});
 
   function start(id: string): Promise<void> {
     jobs.get(id)?.abort();
@@ -73,16 +78,12 @@ export function createAudioDownloads(ports: Ports): AudioDownloads {
   }
 
   function download(source: AudioSource, verses = recordedVerses(source)): Promise<void> {
-    const fresh = { version: source.version, wanted: [], have: [], bytes: 0 };
+    const { id } = source;
+    const before = wantedOf(id);
     const added = overlap(withBasmala(verses), recordedVerses(source));
-    void update((all) => {
-      const { version, wanted, have, bytes } = all[source.id] ?? fresh;
-      return {
-        ...all,
-        [source.id]: { source, version, wanted: union(wanted, added), have, lacking: [], bytes },
-      };
-    });
-    return start(source.id);
+    void update((all) => ({ ...all, [id]: afterAsking(all[id], source, added) }));
+    if (hasShrunk(id, before)) void inTurn(id, () => tidy(id));
+    return start(id);
   }
 
   function resume(id: string): Promise<void> {
@@ -91,25 +92,23 @@ export function createAudioDownloads(ports: Ports): AudioDownloads {
   }
 
   async function removeVerses(id: string, verses?: VerseSet): Promise<void> {
-    const { files } = ports;
     const held = store.getState()[id];
     const kept = held && verses ? keptAfterRemoving(held, verses) : [];
     // The record goes first, so that nothing is promised for offline that is gone.
-    if (kept.length === 0) {
-      void update(({ [id]: _removed, ...others }) => others);
-      for (const surah of await files.list(sourceFolder(id))) await files.remove(`${sourceFolder(id)}/${surah}`);
-      return;
+    if (kept.length === 0) void update(({ [id]: _removed, ...others }) => others);
+    else {
+      const dropped = without(held.wanted, kept);
+      let freed = 0;
+      for (const verse of versesOf(overlap(held.have, dropped)))
+        freed += (await ports.files.size(downloadedPath(id, verse))) ?? 0;
+      changer(id)(({ wanted, have, lacking, bytes }) => ({
+        wanted: without(wanted, dropped),
+        have: without(have, dropped),
+        lacking: without(lacking, dropped),
+        bytes: Math.max(0, bytes - freed),
+      }));
     }
-    const change = changer(id);
-    change(({ have, lacking }) => ({ wanted: kept, have: overlap(have, kept), lacking: overlap(lacking, kept) }));
-    let freed = 0;
-    for (const verse of versesOf(without(held.wanted, kept))) {
-      const path = downloadedPath(id, verse);
-      const size = await files.size(path);
-      await files.remove(size ? path : path + PART_SUFFIX);
-      freed += size ?? 0;
-    }
-    change(({ bytes }) => ({ bytes: Math.max(0, bytes - freed) }));
+    await tidy(id);
   }
 
   async function remove(id: string, verses?: VerseSet): Promise<void> {

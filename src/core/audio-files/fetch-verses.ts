@@ -12,9 +12,10 @@ import { overlap, union, verseSet, versesOf } from './verse-set';
 /** The files are small, so one at a time would spend most of the wait on latency. */
 const FILES_AT_ONCE = 3;
 
-function withVerse({ have, bytes }: AudioDownload, verse: VerseKey, size: number): Partial<AudioDownload> {
+function withVerse({ wanted, have, bytes }: AudioDownload, verse: VerseKey, size: number): Partial<AudioDownload> {
   const countedByAnotherTab = overlap(verseSet(verse), have).length > 0;
-  return countedByAnotherTab ? {} : { have: union(have, verseSet(verse)), bytes: bytes + size };
+  const isDropped = overlap(verseSet(verse), wanted).length === 0;
+  return countedByAnotherTab || isDropped ? {} : { have: union(have, verseSet(verse)), bytes: bytes + size };
 }
 
 /** Fetches a download's pending verses. Rejects with what stopped it, once no file is under way. */

@@ -1,8 +1,10 @@
 import Download from '@lucide/icons/icons/download';
 import Info from '@lucide/icons/icons/info';
 import { memo, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { AudioSource } from '../../catalog/audio-source';
+import { isGivenUp } from '../../core/audio-files/audio-download';
 import { bytesOf, recordedVerses } from '../../core/audio-files/sizes';
 import { juzSet, overlap, surahSet, without, type VerseSet } from '../../core/audio-files/verse-set';
 import { openTimings } from '../../core/reading/timings';
@@ -35,6 +37,10 @@ const PartRow = memo(function PartRow({ source, name, verses }: Part & { source:
   const useCovers = (set: 'have' | 'wanted'): boolean =>
     useStore(audioDownloads, (all) => without(verses, all[source.id]?.[set] ?? []).length === 0);
   const [have, wanted] = [useCovers('have'), useCovers('wanted')];
+  const hasSome = useStore(audioDownloads, (all) => overlap(verses, all[source.id]?.have ?? []).length > 0);
+  const givenUp = useStore(audioDownloads, (all) => isGivenUp(all[source.id]));
+  const canDownload = !wanted || (givenUp && !have);
+  const canDelete = wanted && (hasSome || !givenUp);
 
   function download(): void {
     void audioDownloads.download(source, verses);
@@ -42,18 +48,21 @@ const PartRow = memo(function PartRow({ source, name, verses }: Part & { source:
     void openTimings({ packs, catalog }, source.id);
   }
 
-  const action = wanted ? (
-    <DeleteAudio {...{ source, name, verses }} />
-  ) : (
-    <IconButton
-      icon={Download}
-      color="primary"
-      label={joinFacts(t, t('downloads.download', { size }), name)}
-      onPress={download}
-    />
+  const actions = (
+    <View style={styles.actions}>
+      {canDelete && <DeleteAudio {...{ source, name, verses }} />}
+      {canDownload && (
+        <IconButton
+          icon={Download}
+          color="primary"
+          label={joinFacts(t, t('downloads.download', { size }), name)}
+          onPress={download}
+        />
+      )}
+    </View>
   );
-  const state = wanted && t(have ? 'downloads.status.ready' : 'player.unfinished');
-  return <Row label={name} detail={joinFacts(t, size, state)} trailing={action} />;
+  const state = canDelete && t(have ? 'downloads.status.ready' : 'player.unfinished');
+  return <Row label={name} detail={joinFacts(t, size, state)} trailing={actions} />;
 });
 
 /** Downloads a source whole, or by surah or juz. The surah of `verse` comes first. */
@@ -104,3 +113,5 @@ export function SourceSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ actions: { flexDirection: 'row' } });

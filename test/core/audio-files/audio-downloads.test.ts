@@ -101,3 +101,34 @@ test('removing a source in mid-download leaves nothing behind', async () => {
   await settle();
   expect([held(), files.usedBytes()]).toEqual([undefined, 0]);
 });
+
+test('after the whole source did not fit, one surah still does', async () => {
+  const { downloads, held, have, files } = await start();
+  files.capacity = 50_000;
+  await downloads.download(RECITER, surahSet(1));
+  await downloads.download(RECITER);
+  expect(held().failure).toBe('storage-full');
+  await downloads.download(RECITER, surahSet(108));
+  expect([have(), held().failure]).toEqual([[...versesOfSurah(1), ...versesOfSurah(108)], undefined]);
+});
+
+test('a surah asked for after Cancel comes alone, and the parts of what was cancelled go', async () => {
+  const { downloads, have, files, network } = await start();
+  const release = network.hold('audio/ar/002', 400);
+  void downloads.download(RECITER, union(surahSet(1), surahSet(2)));
+  await settle();
+  downloads.pause(RECITER.id);
+  release();
+  await downloads.download(RECITER, surahSet(108));
+  expect([have(), files.usedBytes()]).toEqual([[...versesOfSurah(1), ...versesOfSurah(108)], 10_000]);
+});
+
+test('a surah asked for while another waits for the network joins it', async () => {
+  const { downloads, have, network } = await start();
+  network.setOnline(false);
+  await downloads.download(RECITER, surahSet(1));
+  await downloads.download(RECITER, surahSet(108));
+  network.setOnline(true);
+  await settle();
+  expect(have()).toHaveLength(10);
+});

@@ -149,3 +149,14 @@ test('a reciter’s word timings come with the download, before anything is play
   await press(/^Download .*Everything/);
   expect(packState(packs.getState(), entry)?.status).toBe('ready');
 });
+
+test('when everything does not fit, a surah can still be downloaded', async () => {
+  const { files } = await show(<AudioDownloadsSection />);
+  files.capacity = 5000;
+  await press('Download audio');
+  await press(/A beginner/);
+  await press(/^Download .*Everything/);
+  await press(/^Download .*108/);
+  expect(files.usedBytes()).toBe(4000);
+  expect(screen.getByRole('button', { name: /^Delete.*108/ })).toBeVisible();
+});
