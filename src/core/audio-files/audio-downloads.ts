@@ -10,6 +10,7 @@ import { createStoredValue, type ReadableStore } from '../records/stored-value';
 import {
   afterAsking,
   AudioDownloadSchema,
+  isGivenUp,
   keptAfterRemoving,
   pendingVerses,
   withBasmala,
@@ -64,17 +65,28 @@ export function createAudioDownloads(ports: Ports): AudioDownloads {
   const hasShrunk = (id: string, before: VerseSet): boolean => without(before, wantedOf(id)).length > 0;
   const tidy = (id: string): Promise<void> => removeUnwanted(ports.files, id, () => wantedOf(id)).catch(() => {});
 
+  async function run(id: string, signal: AbortSignal): Promise<void> {
+    const download = store.getState()[id];
+    if (!download || download.failure) return;
+    // Another tab's Cancel or Delete shows only in the record.
+    const stopWatching = store.subscribe((all) => {
+      if (!signal.aborted && (isGivenUp(all[id]) || hasShrunk(id, download.wanted))) void start(id);
+    });
+    const change = changer(id);
+    const failure = await fetchVerses(ports, download, { signal, change }).catch(failureOf);
+    stopWatching();
+    if (failure && !signal.aborted) change(() => ({ failure }));
+    // Files may have arrived after that tab removed theirs, and before its news came.
+    await store.load();
+    if (hasShrunk(id, download.wanted)) await tidy(id);
+  }
+
+  /** Stops the source's job, and starts one for whatever its record still asks for. */
   function start(id: string): Promise<void> {
     jobs.get(id)?.abort();
     const job = new AbortController();
     jobs.set(id, job);
-    return inTurn(id, async () => {
-      const download = store.getState()[id];
-      if (!download || download.failure) return;
-      const change = changer(id);
-      const failure = await fetchVerses(ports, download, { signal: job.signal, change }).catch(failureOf);
-      if (failure && !job.signal.aborted) change(() => ({ failure }));
-    });
+    return inTurn(id, () => run(id, job.signal));
   }
 
   function download(source: AudioSource, verses = recordedVerses(source)): Promise<void> {

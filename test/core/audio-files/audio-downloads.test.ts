@@ -132,3 +132,58 @@ test('a surah asked for while another waits for the network joins it', async () 
   await settle();
   expect(have()).toHaveLength(10);
 });
+
+describe('a download that runs in another tab', () => {
+  async function twoTabs() {
+    const busy = await start();
+    const release = busy.network.hold('audio/ar/108', 400);
+    void busy.downloads.download(RECITER, union(surahSet(1), surahSet(108), surahSet(112)));
+    await settle();
+    // Its own network stalls for good, so whatever arrives is the busy tab's.
+    const world = await listener({ storage: busy.storage.otherTab(), files: busy.files });
+    world.network.hold();
+    const here = createAudioDownloads({ ...world, transfer: createTransfer(world) });
+    await here.load();
+    async function goOn() {
+      await settle();
+      release();
+      await settle();
+    }
+    return { busy, here, goOn };
+  }
+
+  test('stops when it is deleted, and leaves no file', async () => {
+    const { busy, here, goOn } = await twoTabs();
+    await here.remove(RECITER.id);
+    await goOn();
+    expect(busy.requested()).not.toContain('112:1');
+    expect([busy.held(), busy.files.usedBytes()]).toEqual([undefined, 0]);
+  });
+
+  test('stops when it is cancelled', async () => {
+    const { busy, here, goOn } = await twoTabs();
+    here.pause(RECITER.id);
+    await goOn();
+    expect([busy.have(), busy.held().failure]).toEqual([versesOfSurah(1), 'cancelled']);
+  });
+
+  test('goes on without a surah that is deleted', async () => {
+    const { busy, here, goOn } = await twoTabs();
+    await here.remove(RECITER.id, surahSet(108));
+    await goOn();
+    expect(busy.have()).toEqual([...versesOfSurah(1), ...versesOfSurah(112)]);
+    expect([busy.held().bytes, busy.files.usedBytes()]).toEqual([11_000, 11_000]);
+  });
+
+  test('removes what it wrote before it heard of the deletion', async () => {
+    const { downloads, held, files, network, storage } = await start();
+    const release = network.hold('audio/ar/001007');
+    const done = downloads.download(RECITER, surahSet(1));
+    await settle();
+    storage.data.set('audio-downloads', JSON.stringify({ version: 1, value: {} }));
+    files.contents.clear();
+    release();
+    await done;
+    expect([held(), files.usedBytes()]).toEqual([undefined, 0]);
+  });
+});
