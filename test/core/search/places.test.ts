@@ -41,6 +41,7 @@ test.each([
 test.each([
   ['juz 30', 'juz', '78:1', true],
   ['juz 3', 'juz', '2:253', false],
+  ['30th juz', 'juz', '78:1', true],
   ['para30', 'juz', '78:1', true],
   ['hizb 5', 'hizb', '2:253', false],
   ['page 50', 'page', '3:1', false],
@@ -68,8 +69,48 @@ test('a bare number is each thing that it may count', () => {
   expect(jump).toBeUndefined();
 });
 
-test('a number before a word is text', () => {
-  expect(find('7 cows')).toEqual({ places: [], surahs: [], isReference: false });
+test.each([
+  ['verse 10 surah 18', '18:10', true],
+  ['آية 10 سورة 18', '18:10', true],
+  ['الآية ١٠ من السورة ١٨', '18:10', true],
+  ['Quran, verse 10 of chapter 18', '18:10', true],
+  ['10th verse of surah 18', '18:10', true],
+  ['verse 10 of the 18th surah', '18:10', true],
+  ['verse 10, 18th surah', '18:10', true],
+  ['10 of surah 18', '18:10', true],
+  ['verses 10-12 surah 18', '18:10', true],
+  ['verse 10 surah 18 kahf', '18:10', true],
+  ['10. ayet 18. sure', '18:10', true],
+  ['18. sure 10. ayet', '18:10', false],
+  ['verse 255 surah 2', '2:255', true],
+  // One more digit gives 20:5, 26:200 and 114:6.
+  ['ayat 5 surah 2', '2:5', false],
+  ['verses 5-7 surah 2', '2:5', false],
+  ['verse 200 surah 2', '2:200', false],
+  ['verse 6 surah 11', '11:6', false],
+  ['verse 10:18', '10:18', true],
+  ['verse 10 18 quran', '10:18', true],
+  ['verse 10:18, surah Yunus', '10:18', true],
+  ['2 verse 255', '2:255', true],
+])('numbers go with their words: %s is %s', (query, key, jumps) => {
+  const { places, jump, isReference } = find(query);
+  expect([places.map((place) => place.key), jump?.key, isReference]).toEqual([[key], jumps ? key : undefined, true]);
+});
+
+test('a word between two numbers may count either, so neither opens by itself', () => {
+  const { places, jump } = find('10. ayet 18');
+  expect([places.map(({ key }) => key), jump]).toEqual([['10:18', '18:10'], undefined]);
+});
+
+test.each(['verse 10', 'verse 8 surah 1', 'verse 2 surah 255', 'verses 5-9 surah 1', 'verse 10 surah 18-19'])(
+  '%s is no place, although its numbers could make one',
+  (query) => {
+    expect(find(query)).toMatchObject({ places: [], surahs: [] });
+  },
+);
+
+test.each(['7 cows', '7th heaven', '10 kahf', 'page 2 baqarah'])('%s is text', (query) => {
+  expect(find(query)).toEqual({ places: [], surahs: [], isReference: false });
 });
 
 test.each([

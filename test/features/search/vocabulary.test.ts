@@ -1,7 +1,7 @@
 import { createPlaceFinder } from '../../../src/core/search/places/find-places';
 import { vocabularyOf } from '../../../src/features/search/vocabulary';
 import { createI18n, loadLanguage } from '../../../src/i18n/create-i18n';
-import { LANGUAGES } from '../../../src/i18n/languages';
+import { LANGUAGES, matchLanguage } from '../../../src/i18n/languages';
 import { SURAHS } from '../../../src/quran/surahs';
 
 describe.each(LANGUAGES)('in $englishName', (language) => {
@@ -64,4 +64,23 @@ describe.each(LANGUAGES)('in $englishName', (language) => {
     };
     expect(Object.fromEntries(Object.keys(names).map((name) => [name, surahsFor(name)[0]]))).toEqual(names);
   });
+});
+
+test.each([
+  ['tr', ['18. sure 10. ayet', '10. ayet 18. sure', '18. surenin 10. ayeti']],
+  ['zh-Hans', ['第18章第10节', '第 18 章第 10 节', '18章10节', '第10节第18章']],
+  ['ko', ['18장 10절', '제18장제10절', '10절 18장']],
+  ['kn', ['ಸೂರಃ 18 ವಚನ 10', 'ವಚನ 10 ಸೂರಃ 18', '18ನೇ ಸೂರಃ 10ನೇ ವಚನ', '೧೦ನೇ ವಚನ ೧೮ನೇ ಸೂರಃ']],
+  ['uz', ['18-sura 10-oyat', '10-oyat 18-sura']],
+  ['sw', ['sura ya 18 aya ya 10', 'aya ya 10 ya sura ya 18']],
+  ['fr', ['verset 10 de la sourate 18']],
+])('in %s each number goes with its word, in either order', async (code, queries) => {
+  const i18n = createI18n();
+  await loadLanguage(i18n, matchLanguage([code]));
+  const find = createPlaceFinder(vocabularyOf(i18n, code));
+  for (const query of queries) {
+    expect([query, find(query).places]).toMatchObject([query, [{ key: '18:10' }]]);
+    const whileTyped = Array.from(query, (_, at) => query.slice(0, at + 1));
+    expect(whileTyped.filter((typed) => (find(typed).jump?.key ?? '18:10') !== '18:10')).toEqual([]);
+  }
 });

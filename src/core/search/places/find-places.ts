@@ -1,8 +1,10 @@
 import { HIZBS, JUZS, PAGES } from '../../../quran/divisions';
+import { range } from '../../../quran/numbers';
 import { parseVerseKey, verseKey, verseOf, type VerseKey } from '../../../quran/verse-key';
 import { DISTANCE, knowName, readName, soundDistance, type KnownName } from './names';
 import { NAMED_VERSES } from './other-names';
-import { readReference, unitsByWord, type Reference, type Unit } from './reference';
+import { readReference, type Reference } from './reference';
+import { rolesByWord, type Unit } from './reference-words';
 import { createSurahFinder, listed, type NearSurah, type SurahNames } from './surah-finder';
 
 export interface Place {
@@ -51,34 +53,46 @@ function versePlace(surah: number, number: number): Place[] {
 /** The places of a number, under each thing that it may count. */
 function counted(at: (number: number) => Place[], number: number, last: number | undefined, sure: boolean): Places {
   const found = last === undefined || at(last).length > 0 ? at(number) : [];
-  const complete = last !== undefined || at(number * 10).length === 0;
+  const complete = last !== undefined || range(0, 9).every((digit) => at(number * 10 + digit).length === 0);
   return { places: found, surahs: [], isReference: true, jump: sure && complete ? found[0] : undefined };
 }
 
-function byNumbers({ units, numbers, last }: Reference): Places {
+/** A further digit would extend the number typed last, which may be the surah's. */
+function bySurahAndVerse({ numbers: [first, second], leading, last }: Reference, sure: boolean): Places {
+  const reversed = (surah: number): Place[] => (verseKey(surah, last ?? first) ? versePlace(surah, first) : []);
+  if (leading === 'verse') return counted(reversed, second, undefined, sure);
+  const found = counted((verse) => versePlace(first, verse), second, last, sure);
+  const mayBeReversed = leading === 'either' && placeOf('surah', second).length > 0;
+  if (!mayBeReversed) return found;
+  return { ...found, places: found.places.concat(first === second ? [] : reversed(second)), jump: undefined };
+}
+
+function byNumbers(reference: Reference): Places {
+  const { units, numbers, leading, last } = reference;
   const [first, second] = numbers;
   const division = DIVISION_UNITS.find((unit) => units.includes(unit));
   if (numbers.length > (division ? 1 : 2)) return { ...NO_PLACES, isReference: true };
   if (division) return counted((number) => placeOf(division, number), first, last, true);
-  if (second !== undefined) return counted((number) => versePlace(first, number), second, last, true);
+  if (second !== undefined) return bySurahAndVerse(reference, true);
+  if (leading === 'verse') return NO_PLACES;
   const places = units.length > 0 ? [] : DIVISION_UNITS.flatMap((unit) => placeOf(unit, first));
   return { places, surahs: placeOf('surah', first), isReference: units.length > 0 };
 }
 
 export function createPlaceFinder({ surahNames, unitWords }: Vocabulary): PlaceFinder {
-  const unitOf = unitsByWord(unitWords);
+  const roleOf = rolesByWord(unitWords);
   const findSurahs = createSurahFinder(surahNames);
   const namedVerses = Object.entries(NAMED_VERSES).map(([key, names]) => ({
     key: parseVerseKey(key) as VerseKey,
     names: listed(names).map(knowName),
   }));
 
-  function byNameAndNumbers({ name, numbers, last }: Reference): Places {
+  function byNameAndNumbers(reference: Reference): Places {
+    const { name, numbers, leading, last } = reference;
     const near = numbers.length <= 2 ? findSurahs(readName(name)) : [];
     const nearest = near.filter(({ distance }) => distance < near[0].distance + 1).map(({ surah }) => surah);
     if (nearest.length === 0) return NO_PLACES;
-    if (numbers.length === 2)
-      return counted((verse) => versePlace(numbers[0], verse), numbers[1], last, nearest.includes(numbers[0]));
+    if (numbers.length === 2) return bySurahAndVerse(reference, nearest.includes(numbers[leading === 'verse' ? 1 : 0]));
     const close = near[0].distance <= DISTANCE.close;
     const at = (verse: number): Place[] => nearest.flatMap((surah) => versePlace(surah, verse));
     return { ...counted(at, numbers[0], last, close && nearest.length === 1), isReference: close };
@@ -101,7 +115,7 @@ export function createPlaceFinder({ surahNames, unitWords }: Vocabulary): PlaceF
   }
 
   return (query) => {
-    const reference = readReference(query, unitOf);
+    const reference = readReference(query, roleOf);
     const { name, numbers, nameFirst } = reference;
     // "7 cows" is text to look for, where "cow 7" is a verse.
     if (name.length > LONGEST_NAME || (name && !nameFirst && numbers.length === 1)) return NO_PLACES;

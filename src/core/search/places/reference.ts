@@ -1,66 +1,77 @@
-import { foldWords } from '../text/fold';
 import { asciiDigit, UNSEEN } from '../text/letters';
-
-export type Unit = 'surah' | 'verse' | 'juz' | 'hizb' | 'page';
-
-const UNIT_WORDS: Record<Unit, string> = {
-  surah:
-    'surah sura surat suratul suratu soorah soorat sourate sure suresi surasi chapter quran qs q سورة سورت сура सूरह सूरा সূরা',
-  verse: 'verse verses ayah aya ayat ayet verset v آية الآية آيت аят',
-  juz: 'juz juzz juzu juzuk cuz para parah sipara part جزء الجزء پارہ джуз',
-  hizb: 'hizb hezb حزب الحزب хизб',
-  page: 'page pg p صفحة الصفحة',
-};
-
-// Turkish Şûrâ is a surah's name, which without its cedilla would be the word "sura".
-const wordsIn = (text: string): string[] => foldWords(text.replace(/[şš](?=[uûū])/gi, 'sh'));
-
-/** The words for each unit in English, in Arabic and in the interface language. */
-export function unitsByWord(ownWords: Partial<Record<Unit, string>>): Map<string, Unit> {
-  const units = Object.keys(UNIT_WORDS) as Unit[];
-  return new Map(
-    [UNIT_WORDS, ownWords].flatMap((words) =>
-      units.flatMap((unit) => wordsIn(words[unit] ?? '').map((word) => [word, unit] as const)),
-    ),
-  );
-}
+import { wordsIn, type Role } from './reference-words';
 
 /** A query taken apart: "Surah Al-Kahf 18:10" has a unit, a name and two numbers. */
 export interface Reference {
-  units: Unit[];
+  units: Exclude<Role, 'of'>[];
   name: string;
   /** The name comes before any number. */
   nameFirst: boolean;
+  /** As they were typed. */
   numbers: number[];
+  /** What the first number counts, if it is a surah or a verse. */
+  leading: 'surah' | 'verse' | 'either';
   /** The end of a range, as in 2:255-257. */
   last?: number;
 }
 
-const ORDINAL_SIGNS = ['第', '제'];
-// A lone digit between Latin letters is a letter, as in "ma3ana".
-const TOKEN = /\d+|(?:[a-z]\d(?=[a-z])|[^\s\d])+/gi;
-const RANGE_END = /\d\s*[-\u2010-\u2015\u2212~\u301c]\s*\d+\D*$/;
+const ORDINAL_SIGN = /第(?=\s*\d)|제(?=\d)|(?:^|\s)제(?=\s+\d)/g;
+// A number takes its ordinal ending with it. A lone digit between Latin letters is a letter, as in "ma3ana".
+const TOKEN = /\d+(?:(?:st|nd|rd|th)\b|ನೇ)?|(?:[a-z]\d(?=[a-z])|[^\s\d])+/gi;
+const DASH = /^[-\u2010-\u2015\u2212~\u301c]$/;
 
-export function readReference(query: string, unitOf: ReadonlyMap<string, Unit>): Reference {
+// A query's shape has # for a number, N for a word of a name, its dashes and colons, and these: "verse 10 of 18" is V#o#.
+const SIGNS: Record<Role, string> = { surah: 'S', verse: 'V', juz: 'D', hizb: 'D', page: 'D', of: 'o', book: '' };
+const VERSE_LEADS = [
+  /^V+#(-#)?V*($|[oSN]|#S$)/, // verse 10 surah 18
+  /^#(-#)?V+($|[oSN]|#S)/, // 10. ayet 18. sure
+  /^#(-#)?o+S/, // 10 of surah 18
+];
+const EITHER_LEADS = /^#[SV]+#$/;
+
+function leadingIn(shape: string): Reference['leading'] {
+  if (EITHER_LEADS.test(shape)) return 'either';
+  return VERSE_LEADS.some((form) => form.test(shape)) ? 'verse' : 'surah';
+}
+
+function tokensOf(query: string): string[] {
   const text = query
     .normalize('NFKC')
     .split(UNSEEN)
     .join('')
     .replace(/[\u0660-\u1819]/g, asciiDigit);
-  const units: Unit[] = [];
+  return text.replace(ORDINAL_SIGN, ' ').match(TOKEN) ?? [];
+}
+
+export function readReference(query: string, roleOf: ReadonlyMap<string, Role>): Reference {
+  const parts = tokensOf(query).map((token) => {
+    const word = wordsIn(token).join('');
+    return { token, word, role: roleOf.get(word) };
+  });
+  const units = parts.flatMap(({ role }) => (role && role !== 'of' ? [role] : []));
   const numbers: number[] = [];
   const name: string[] = [];
-  let nameFirst = false;
-  for (const token of text.match(TOKEN) ?? []) {
-    const word = wordsIn(token).join('');
-    const unit = unitOf.get(word);
-    if (/^\d/.test(token)) numbers.push(Number(token));
-    else if (!word || ORDINAL_SIGNS.includes(word)) continue;
-    else if (unit) units.push(unit);
-    else name.push(token);
-    nameFirst ||= name.length > 0 && numbers.length === 0;
+  let signs = '';
+  for (const { token, word, role } of parts) {
+    // Anywhere else, "of" and "the" belong to a name or to a text.
+    const joins = units.length > 0 && numbers.length > 0 && !signs.endsWith('N');
+    if (/^\d/.test(token)) {
+      numbers.push(parseInt(token, 10));
+      signs += '#';
+    } else if (role && (role !== 'of' || joins)) signs += SIGNS[role];
+    else if (word) {
+      name.push(token);
+      signs += 'N';
+    } else if (DASH.test(token)) signs += '-';
+    else if (token === ':') signs += ':';
   }
-  const isRange = RANGE_END.test(text) && numbers.length > (name.length + units.length > 0 ? 1 : 2);
-  const last = isRange ? numbers.pop() : undefined;
-  return { units, name: name.join(' '), nameFirst, numbers, last };
+  // Punctuation counts only between two numbers.
+  const shape = signs.replace(/(#[-:](?=#))|[-:]/g, '$1');
+  const leading = leadingIn(shape);
+  const isRange =
+    leading === 'verse'
+      ? /^V*#-#/.test(shape)
+      : /#-#[^#]*$/.test(shape) && numbers.length > (name.length + units.length > 0 ? 1 : 2);
+  const last = isRange ? numbers.splice(leading === 'verse' ? 1 : -1, 1)[0] : undefined;
+  return { units, name: name.join(' '), nameFirst: /^[^#]*N/.test(shape), numbers, leading, last };
 }
