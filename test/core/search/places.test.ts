@@ -109,6 +109,34 @@ test.each(['verse 10', 'verse 8 surah 1', 'verse 2 surah 255', 'verses 5-9 surah
   },
 );
 
+test.each([
+  ['18. Al-Kahf', 18],
+  ['36 yasin', 36],
+  ['surah 18 kahf', 18],
+  ['١٨ الكهف', 18],
+  ['18th surah', 18],
+])('%s is surah %i', (query, number) => {
+  expect(find(query)).toMatchObject({ places: [], surahs: [{ number }], isReference: true });
+  expect(find(query).jump).toBeUndefined();
+});
+
+test.each([
+  ['verse 255 of baqarah', '2:255'],
+  ['verses 255-257 of The Cow', '2:255'],
+  ['255. ayet Bakara suresi', '2:255'],
+  ['آية ٢٥٥ من سورة البقرة', '2:255'],
+  ['verse 18 of surah kahf', '18:18'],
+  // One more letter gives An-Nasr.
+  ['verse 3 of nas', '114:3'],
+])('%s is %s, and waits since the name may go on', (query, key) => {
+  expect(find(query)).toMatchObject({ places: [{ key }], surahs: [], isReference: true });
+  expect(find(query).jump).toBeUndefined();
+});
+
+test('a number and a word that are only like a surah are looked for as text too', () => {
+  expect(find('2 cows')).toMatchObject({ surahs: [{ number: 2 }], isReference: false });
+});
+
 test.each(['7 cows', '7th heaven', '10 kahf', 'page 2 baqarah'])('%s is text', (query) => {
   expect(find(query)).toEqual({ places: [], surahs: [], isReference: false });
 });

@@ -45,6 +45,8 @@ function placeOf(unit: Exclude<Unit, 'verse'>, number: number): Place[] {
   return key ? [{ unit, number, key }] : [];
 }
 
+const surahPlace = ({ surah, by }: NearSurah): Place => ({ ...placeOf('surah', surah)[0], by });
+
 function versePlace(surah: number, number: number): Place[] {
   const key = verseKey(surah, number);
   return key ? [{ unit: 'verse', number, key }] : [];
@@ -88,14 +90,24 @@ export function createPlaceFinder({ surahNames, unitWords }: Vocabulary): PlaceF
   }));
 
   function byNameAndNumbers(reference: Reference): Places {
-    const { name, numbers, leading, last } = reference;
+    const { name, nameFirst, numbers, leading, last } = reference;
     const near = numbers.length <= 2 ? findSurahs(readName(name)) : [];
     const nearest = near.filter(({ distance }) => distance < near[0].distance + 1).map(({ surah }) => surah);
     if (nearest.length === 0) return NO_PLACES;
     if (numbers.length === 2) return bySurahAndVerse(reference, nearest.includes(numbers[leading === 'verse' ? 1 : 0]));
     const close = near[0].distance <= DISTANCE.close;
     const at = (verse: number): Place[] => nearest.flatMap((surah) => versePlace(surah, verse));
-    return { ...counted(at, numbers[0], last, close && nearest.length === 1), isReference: close };
+    // A name that is typed last may be unfinished: "nas" is on the way to "nasr".
+    return { ...counted(at, numbers[0], last, nameFirst && close && nearest.length === 1), isReference: close };
+  }
+
+  /** "18. Al-Kahf" is a surah, since its number and its name agree. "7 cows" is text to look for. */
+  function byNumberedName({ units, name, numbers: [number] }: Reference): Places {
+    if (DIVISION_UNITS.some((unit) => units.includes(unit))) return NO_PLACES;
+    const named = findSurahs(readName(name)).find(({ surah }) => surah === number);
+    return named
+      ? { places: [], surahs: [surahPlace(named)], isReference: named.distance <= DISTANCE.close }
+      : NO_PLACES;
   }
 
   function byName(query: string, name: string): Places {
@@ -111,15 +123,16 @@ export function createPlaceFinder({ surahNames, unitWords }: Vocabulary): PlaceF
     // A unit's word may be part of a name, as "para" is of the Indonesian "Para Nabi".
     const near =
       !name || name === query || asWhole[0]?.distance === DISTANCE.same ? asWhole : findSurahs(readName(name));
-    return { places, surahs: near.map(({ surah, by }) => ({ ...placeOf('surah', surah)[0], by })), isReference: false };
+    return { places, surahs: near.map(surahPlace), isReference: false };
   }
 
   return (query) => {
     const reference = readReference(query, roleOf);
-    const { name, numbers, nameFirst } = reference;
-    // "7 cows" is text to look for, where "cow 7" is a verse.
-    if (name.length > LONGEST_NAME || (name && !nameFirst && numbers.length === 1)) return NO_PLACES;
+    const { name, numbers, nameFirst, leading } = reference;
+    if (name.length > LONGEST_NAME) return NO_PLACES;
     if (numbers.length === 0) return byName(query, name);
-    return name ? byNameAndNumbers(reference) : byNumbers(reference);
+    if (!name) return byNumbers(reference);
+    const hasVerse = nameFirst || numbers.length > 1 || leading === 'verse';
+    return hasVerse ? byNameAndNumbers(reference) : byNumberedName(reference);
   };
 }
