@@ -141,6 +141,13 @@ test.each(['7 cows', '7th heaven', '10 kahf', 'page 2 baqarah'])('%s is text', (
   expect(find(query)).toEqual({ places: [], surahs: [], isReference: false });
 });
 
+test('the basmala as one character leads to 1:1, unless it only opens a pasted text', () => {
+  for (const query of ['\ufdfd', ' \u200f\ufdfd\ufe0f. '])
+    expect(find(query)).toMatchObject({ places: [{ unit: 'verse', key: '1:1' }], isReference: true });
+  expect(find('\ufdfd patience').places).toEqual([]);
+  expect(find('\ufdfd 2:255').jump?.key).toBe('2:255');
+});
+
 test.each([
   [36, ['Yaseen', 'ya sin', 'Yâsîn suresi', 'Ясин', 'یٰسین', 'यासीन']],
   [2, ['baqara', 'Bakara', 'The Cow', 'cow', 'albaqarah', 'Suratul Baqarah', 'baq', 'سورہ بقرہ', 'baqraah']],

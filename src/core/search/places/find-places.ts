@@ -4,7 +4,7 @@ import { parseVerseKey, verseKey, verseOf, type VerseKey } from '../../../quran/
 import { DISTANCE, knowName, readName, soundDistance, type KnownName } from './names';
 import { NAMED_VERSES } from './other-names';
 import { readReference, type Reference } from './reference';
-import { rolesByWord, type Unit } from './reference-words';
+import { rolesByWord, wordsIn, type Unit } from './reference-words';
 import { createSurahFinder, listed, type NearSurah, type SurahNames } from './surah-finder';
 
 export interface Place {
@@ -36,6 +36,8 @@ export type PlaceFinder = (query: string) => Places;
 
 const DIVISIONS = { juz: JUZS, hizb: HIZBS, page: PAGES };
 const DIVISION_UNITS = ['juz', 'hizb', 'page'] as const;
+/** The whole basmala as one character, which Unicode does not decompose into its letters. */
+const BASMALA_SIGN = '\ufdfd';
 const LONGEST_NAME = 60;
 const NO_PLACES: Places = { places: [], surahs: [], isReference: false };
 
@@ -127,6 +129,8 @@ export function createPlaceFinder({ surahNames, unitWords }: Vocabulary): PlaceF
   }
 
   return (query) => {
+    if (query.includes(BASMALA_SIGN) && wordsIn(query).length === 0)
+      return { places: versePlace(1, 1), surahs: [], isReference: true };
     const reference = readReference(query, roleOf);
     const { name, numbers, nameFirst, leading } = reference;
     if (name.length > LONGEST_NAME) return NO_PLACES;
