@@ -13,6 +13,7 @@ import {
   isGivenUp,
   keptAfterRemoving,
   pendingVerses,
+  renewalAfter,
   withBasmala,
   type AudioDownload,
   type ChangeDownload,
@@ -34,7 +35,7 @@ export interface AudioDownloads extends ReadableStore<AudioDownloadsState> {
   download(source: AudioSource, verses?: VerseSet): Promise<void>;
   /** Goes on after a pause or a failure, and tries the files that failed again. */
   resume(sourceId: string): Promise<void>;
-  /** Replaces what was downloaded with a newer version's files. */
+  /** Replaces what was downloaded with a newer version's files. Each old one stays until its new one is whole. */
   renew(source: AudioSource): Promise<void>;
   pause(sourceId: string): void;
   /** Removes `verses`, or else the whole source. */
@@ -66,14 +67,15 @@ export function createAudioDownloads(ports: Ports): AudioDownloads {
   const tidy = (id: string): Promise<void> => removeUnwanted(ports.files, id, () => wantedOf(id)).catch(() => {});
 
   async function run(id: string, signal: AbortSignal): Promise<void> {
-    const download = store.getState()[id];
+    const latest = (): AudioDownload | undefined => store.getState()[id];
+    const download = latest();
     if (!download || download.failure) return;
     // Another tab's Cancel or Delete shows only in the record.
-    const stopWatching = store.subscribe((all) => {
-      if (!signal.aborted && (isGivenUp(all[id]) || hasShrunk(id, download.wanted))) void start(id);
+    const stopWatching = store.subscribe(() => {
+      if (!signal.aborted && (isGivenUp(latest()) || hasShrunk(id, download.wanted))) void start(id);
     });
     const change = changer(id);
-    const failure = await fetchVerses(ports, download, { signal, change }).catch(failureOf);
+    const failure = await fetchVerses(ports, download, { signal, change, latest }).catch(failureOf);
     stopWatching();
     if (failure && !signal.aborted) change(() => ({ failure }));
     // Files may have arrived after that tab removed theirs, and before its news came.
@@ -113,11 +115,12 @@ export function createAudioDownloads(ports: Ports): AudioDownloads {
       let freed = 0;
       for (const verse of versesOf(overlap(held.have, dropped)))
         freed += (await ports.files.size(downloadedPath(id, verse))) ?? 0;
-      changer(id)(({ wanted, have, lacking, bytes }) => ({
-        wanted: without(wanted, dropped),
-        have: without(have, dropped),
-        lacking: without(lacking, dropped),
-        bytes: Math.max(0, bytes - freed),
+      changer(id)((now) => ({
+        wanted: without(now.wanted, dropped),
+        have: without(now.have, dropped),
+        lacking: without(now.lacking, dropped),
+        renewal: renewalAfter(now, dropped),
+        bytes: Math.max(0, now.bytes - freed),
       }));
     }
     await tidy(id);
@@ -127,6 +130,16 @@ export function createAudioDownloads(ports: Ports): AudioDownloads {
     jobs.get(id)?.abort();
     await inTurn(id, () => removeVerses(id, verses)).catch(() => {});
     void start(id);
+  }
+
+  async function renew(source: AudioSource): Promise<void> {
+    const { id, version } = source;
+    const withdrawn = without(wantedOf(id), recordedVerses(source));
+    if (withdrawn.length > 0) await remove(id, withdrawn);
+    changer(id)((held) =>
+      held.version < version ? { source, version, renewal: { from: held.version, verses: held.wanted } } : {},
+    );
+    await resume(id);
   }
 
   function resumeInterrupted(atStart: boolean): void {
@@ -147,10 +160,6 @@ export function createAudioDownloads(ports: Ports): AudioDownloads {
       changer(id)(() => ({ failure: 'cancelled' }));
     },
     remove,
-    async renew(source) {
-      const wanted = store.getState()[source.id]?.wanted ?? [];
-      await remove(source.id);
-      await download(source, wanted);
-    },
+    renew,
   };
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { AudioSource } from '../../catalog/audio-source';
-import { pendingVerses } from '../../core/audio-files/audio-download';
+import { finishedVerses, pendingVerses } from '../../core/audio-files/audio-download';
 import { bytesOf } from '../../core/audio-files/sizes';
 import { countOf } from '../../core/audio-files/verse-set';
 import { STATUS_AFTER } from '../../core/downloads/pack-state';
@@ -21,12 +21,12 @@ export function SourceStatus({ source }: { source: AudioSource }): ReactElement 
   const name = useSourceNames().short(source);
   const download = useAudioDownload(source);
   if (!download) return null;
-  const { wanted, have, lacking, failure, version } = download;
+  const { wanted, lacking, failure, version } = download;
   const resume = (): void => void audioDownloads.resume(source.id);
 
   if (pendingVerses(download).length > 0) {
     const status = failure ? (STATUS_AFTER[failure] ?? 'failed') : 'downloading';
-    const progress = countOf(have) / countOf(wanted);
+    const progress = countOf(finishedVerses(download)) / countOf(wanted);
     return (
       <DownloadStatus
         {...{ name, status, failure, progress }}

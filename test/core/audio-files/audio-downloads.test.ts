@@ -1,9 +1,11 @@
 import { pendingVerses } from '../../../src/core/audio-files/audio-download';
 import { createAudioDownloads } from '../../../src/core/audio-files/audio-downloads';
+import { downloadedPath } from '../../../src/core/audio-files/paths';
 import { surahSet, union, versesOf } from '../../../src/core/audio-files/verse-set';
 import { createTransfer } from '../../../src/core/downloads/transfer';
 import { versesOfSurah } from '../../../src/quran/verse-key';
 import { settle } from '../../fakes/clock';
+import { fakeStorage } from '../../fakes/storage';
 import { key, listener, RECITER } from '../player/listener';
 
 async function start(options = {}) {
@@ -186,4 +188,88 @@ describe('a download that runs in another tab', () => {
     await done;
     expect([held(), files.usedBytes()]).toEqual([undefined, 0]);
   });
+});
+
+describe('an update', () => {
+  const NEWER = { ...RECITER, version: 2 };
+  const sizes = ({ files }) => versesOfSurah(1).map((verse) => files.contents.get(downloadedPath('ar', verse))?.length);
+  const serveNewer = ({ network }) => void (network.fallback = () => new Uint8Array(1100));
+
+  async function withOldFiles() {
+    const world = await start();
+    await world.downloads.download(RECITER, surahSet(1));
+    world.network.requests.length = 0;
+    serveNewer(world);
+    return world;
+  }
+
+  async function inMidUpdate() {
+    const world = await withOldFiles();
+    const release = world.network.hold('audio/ar/001007', 400);
+    void world.downloads.renew(NEWER);
+    await settle();
+    return { ...world, release };
+  }
+
+  test('keeps the old files while offline, then fetches each past HTTP caches', async () => {
+    const world = await withOldFiles();
+    const { downloads, network, held, have } = world;
+    network.setOnline(false);
+    await downloads.renew(NEWER);
+    expect([sizes(world), have()]).toEqual([Array(7).fill(1000), versesOfSurah(1)]);
+    network.setOnline(true);
+    await settle();
+    expect([sizes(world), pendingVerses(held())]).toEqual([Array(7).fill(1100), []]);
+    expect(held()).toMatchObject({ version: 2, bytes: 7700 });
+    expect(network.requests.map(({ headers }) => headers['Cache-Control'])).toEqual(Array(7).fill('no-cache'));
+  });
+
+  test('replaces only what is left after a restart', async () => {
+    const before = await inMidUpdate();
+    expect(sizes(before)).toEqual([...Array(6).fill(1100), 1000]);
+    const after = await start({ storage: before.storage.restart(), files: before.files });
+    serveNewer(after);
+    await settle();
+    expect([sizes(after), after.requested(), after.held().bytes]).toEqual([Array(7).fill(1100), ['1:7'], 7700]);
+  });
+
+  test('needs no room for a second copy', async () => {
+    const world = await withOldFiles();
+    world.files.capacity = 11_000;
+    await world.downloads.renew({ ...NEWER, surahSizes: { 1: 7700 } });
+    expect(sizes(world)).toEqual(Array(7).fill(1100));
+  });
+
+  test('keeps an old file whose new one is missing, until Retry gets it', async () => {
+    const world = await withOldFiles();
+    world.network.served.set('audio/ar/001002.mp3', 404);
+    await world.downloads.renew(NEWER);
+    expect([sizes(world)[1], versesOf(world.held().lacking)]).toEqual([1000, ['1:2']]);
+    world.network.served.clear();
+    await world.downloads.resume(RECITER.id);
+    expect(sizes(world)).toEqual(Array(7).fill(1100));
+  });
+
+  test('removes a verse that the new version withdraws', async () => {
+    const { downloads, held, have, files } = await withOldFiles();
+    await downloads.renew({ ...NEWER, missing: [key('1:7')] });
+    expect([have().length, held().bytes, files.usedBytes()]).toEqual([6, 6600, 6600]);
+  });
+
+  test('that was cancelled is not restarted by another surah, and is offered again', async () => {
+    const world = await inMidUpdate();
+    world.downloads.pause(RECITER.id);
+    world.release();
+    await world.downloads.download(NEWER, surahSet(108));
+    expect([sizes(world)[6], world.have().length, world.held().version]).toEqual([1000, 10, 1]);
+  });
+});
+
+test('a download as 1.0.0 stored it goes on', async () => {
+  const value = { ar: { source: RECITER, version: 1, wanted: [[0, 7]], have: [[0, 6]], lacking: [], bytes: 6000 } };
+  const { have, requested } = await start({
+    storage: fakeStorage({ 'audio-downloads': JSON.stringify({ version: 1, value }) }),
+  });
+  await settle();
+  expect([have(), requested()]).toEqual([versesOfSurah(1), ['1:7']]);
 });
