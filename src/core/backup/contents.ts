@@ -7,7 +7,8 @@ import type { Settings } from '../settings/settings';
 
 /** Something in a file that is imported in another form, or not at all. `subject` says which. */
 export interface Remark {
-  readonly kind: 'range' | 'tags' | 'page' | 'split' | 'both' | 'older' | 'otherMushaf' | 'unusedTag' | 'leftOut';
+  readonly kind:
+    'range' | 'tags' | 'page' | 'split' | 'both' | 'older' | 'replaced' | 'otherMushaf' | 'unusedTag' | 'leftOut';
   readonly subject: string;
 }
 

@@ -1,9 +1,10 @@
 import type { Bookmarks } from '../bookmark/bookmark';
 import { StorageFullError } from '../ports/errors';
 import { onePerVerse } from '../records/favourites';
+import type { Note } from '../records/note';
 import type { StoredValue } from '../records/stored-value';
 import type { Contents } from './contents';
-import { draftNotes } from './draft-notes';
+import { withoutDrafts } from './draft-notes';
 import { mergeNotes } from './merge-notes';
 import { PLACES, sameJson } from './own-format';
 import { storedState, type BackupStores } from './stores';
@@ -12,6 +13,8 @@ import { storedState, type BackupStores } from './stores';
 export interface ImportPlan extends Contents {
   /** The device has no records of its own, as a new phone has none. */
   readonly isRestore: boolean;
+  /** Later texts of notes that the device has. `notes` holds only those that are added. */
+  readonly replacements: Note[];
 }
 
 function newPlaces(file: Partial<Bookmarks>, here: Bookmarks, isRestore: boolean): Partial<Bookmarks> {
@@ -27,15 +30,14 @@ function newPlaces(file: Partial<Bookmarks>, here: Bookmarks, isRestore: boolean
 export async function planImport({ records, ...stores }: BackupStores, file: Contents): Promise<ImportPlan> {
   const favourited = new Set((await records.favourites.list()).map(({ verseKey }) => verseKey));
   const favourites = onePerVerse(file.favourites).filter(({ verseKey }) => !favourited.has(verseKey));
-  const drafts = await draftNotes(records);
-  const incoming = file.notes.filter((note) => !drafts.some(({ id, body }) => id === note.id && body === note.body));
-  const { notes, remarks } = await mergeNotes(records.notes, incoming);
+  const { notes, replacements, remarks } = await mergeNotes(records.notes, await withoutDrafts(records, file.notes));
   const isRestore = favourited.size + (await records.notes.list()).length === 0 && favourites.length + notes.length > 0;
   const settings = await storedState(stores.settings);
   return {
     isRestore,
     favourites,
     notes,
+    replacements,
     bookmark: newPlaces(file.bookmark, await storedState(stores.bookmark), isRestore),
     settings: sameJson({ ...settings, ...file.settings }, settings) ? {} : file.settings,
     remarks: [...file.remarks, ...remarks],
@@ -53,7 +55,7 @@ export async function applyImport(stores: BackupStores, file: Contents, withSett
   // Another tab may have changed the records since the reader saw the plan.
   const plan = await planImport(stores, file);
   await change(stores.bookmark, plan.bookmark);
-  await stores.records.notes.add(plan.notes);
+  await stores.records.notes.add([...plan.notes, ...plan.replacements]);
   await stores.records.favourites.add(plan.favourites);
   if (withSettings) await change(stores.settings, plan.settings);
 }

@@ -39,9 +39,10 @@ export function ImportSheet({ preview, onClose }: { preview: ImportPreview; onCl
   const { t } = useTranslation();
   const names = useNames();
   const { device } = useServices();
-  const { favourites, notes, bookmark, settings, remarks } = preview;
+  const { favourites, notes, replacements, bookmark, settings, remarks } = preview;
   const hasSettings = Object.keys(settings).length > 0;
-  const hasRecords = favourites.length + notes.length + Object.keys(bookmark).length > 0;
+  const adds = favourites.length + notes.length + Object.keys(bookmark).length > 0;
+  const hasRecords = adds || replacements.length > 0;
   const [withSettings, setWithSettings] = useState(preview.isRestore);
   const [state, setState] = useState<'asking' | 'importing' | SaveFailure>('asking');
 
@@ -77,7 +78,7 @@ export function ImportSheet({ preview, onClose }: { preview: ImportPreview; onCl
       footer={(hasRecords || hasSettings) && footer}
     >
       <Text color="inkSoft" style={styles.text}>
-        {t(hasRecords ? 'library.backup.willAdd' : 'library.backup.nothingNew')}
+        {t(adds ? 'library.backup.willAdd' : 'library.backup.nothingNew')}
       </Text>
       {favourites.length > 0 && <Row icon={Heart} label={t('library.favouriteCount', { count: favourites.length })} />}
       {notes.length > 0 && <Row icon={NotebookPen} label={t('library.noteCount', { count: notes.length })} />}

@@ -18,7 +18,7 @@ export async function importFile(device, file, withSettings = true) {
 export async function expectHarmlessAgain(device, file) {
   const { writes } = device.storage.counts;
   device.clock.skip(60_000);
-  const { favourites, notes, bookmark, settings } = await importFile(device, file);
-  expect([favourites, notes, bookmark, settings]).toEqual([[], [], {}, {}]);
+  const { favourites, notes, replacements, bookmark, settings } = await importFile(device, file);
+  expect([favourites, notes, replacements, bookmark, settings]).toEqual([[], [], [], {}, {}]);
   expect(device.storage.counts.writes).toBe(writes);
 }

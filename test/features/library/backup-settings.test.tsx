@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { BackupSettings } from '../../../src/features/library/backup-settings';
+import { exported } from '../../core/backup/import-file';
+import { openDevice } from '../../core/records/open-device';
 import { renderScreen } from '../../support/render';
 import { press } from './helpers';
 
@@ -39,6 +41,21 @@ test("a backup's settings replace the reader's only when they ask", async () => 
   await press('Use its settings too', 'switch');
   await press('Import');
   expect(services.settings.getState().arabicSize).toBe(20);
+});
+
+test('a note that will be replaced is listed as such, and not as added', async () => {
+  const services = await renderScreen(<BackupSettings />);
+  const other = openDevice();
+  const note = await other.write('3:8', 'First');
+  await services.records.notes.add([note]);
+  await other.edit(note, 'Second');
+  await pick(services, await exported(other));
+  expect(await screen.findByText(/so they replace yours/)).toBeVisible();
+  expect(screen.getByText('3:8')).toBeVisible();
+  expect(screen.queryByText(/1 note|will be added/)).toBeNull();
+  await press('Import');
+  const [{ key }] = await services.records.notes.list();
+  expect(await services.records.notes.read([key])).toMatchObject([{ value: { body: 'Second' } }]);
 });
 
 test.each([
