@@ -1,4 +1,4 @@
-import type { Draft } from '../records/drafts';
+import { withoutSitting, type Draft } from '../records/drafts';
 import type { Note } from '../records/note';
 import type { Records } from '../records/records';
 import { derivedId } from './imported-notes';
@@ -10,7 +10,7 @@ const idInBackup = ({ id, verseKey, body }: Draft): string => derivedId(id, vers
 export async function draftNotes({ drafts }: Records): Promise<Note[]> {
   await drafts.load();
   return drafts.getState().map((draft) => ({
-    ...draft,
+    ...withoutSitting(draft),
     id: idInBackup(draft),
     updatedAt: draft.updatedAt ?? draft.createdAt,
   }));

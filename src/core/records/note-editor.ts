@@ -1,20 +1,21 @@
 import type { VerseKey } from '../../quran/verse-key';
 import type { ClockPort } from '../ports/clock';
 import type { IdsPort } from '../ports/ids';
-import type { Draft } from './drafts';
+import { belongsTo, draftKey, withoutSitting, type Draft } from './drafts';
 import { timeText } from './entry';
 import { isBlank, noteIdOf, noteKey, saysTheSame, type Note } from './note';
 import type { NoteReading } from './notes';
 import type { Records } from './records';
 import type { SaveResult } from './saving';
 
-/** One sitting with one note. */
+/** One sitting with one note. It changes no draft but its own and the one that it took up. */
 export interface NoteEditor {
   readonly status: 'open';
   readonly initial: Draft;
   readonly isNew: boolean;
   /** Keeps what has been typed, as a draft. */
   keep(draft: Draft): Promise<SaveResult>;
+  hasDraft(): boolean;
   /** These two reject on failure, and the draft then stays. */
   save(draft: Draft): Promise<void>;
   remove(): Promise<void>;
@@ -28,7 +29,7 @@ interface Needs {
 
 export interface NotePlace {
   readonly verse: VerseKey;
-  /** Without it, the verse's unfinished new note is taken up, or else another begun. */
+  /** A note's id or a draft's key. Without it, the verse's unfinished new note is taken up, or else another begun. */
   readonly id?: string;
   /** The translation that a new note is on. */
   readonly packId?: string;
@@ -51,13 +52,18 @@ async function readNote({ notes }: Records, id: string | undefined): Promise<Not
 /** Resolves to the editor, or to the reading of a note that cannot be edited. */
 export async function openNote({ records, clock, ids }: Needs, place: NotePlace): Promise<NoteEditor | NoteReading> {
   const { notes, drafts } = records;
-  const [reading] = await Promise.all([readNote(records, place.id), drafts.load()]);
+  await drafts.load();
+  const named = drafts.getState().find((draft) => draftKey(draft) === place.id);
+  const reading = await readNote(records, named?.id ?? place.id);
   const saved = reading.status === 'read' ? reading.value : undefined;
   const isWorthKeeping = (draft: Draft): boolean => !isBlank(draft.body) && !(saved && saysTheSame(saved, draft));
-  const isWanted = ({ id, verseKey, updatedAt }: Draft): boolean =>
-    place.id ? id === place.id : verseKey === place.verse && updatedAt === null;
+  // Another tab saved the note after such a draft began, so the draft no longer stands for the note.
+  const isOvertaken = ({ updatedAt }: Draft): boolean => !!saved && saved.updatedAt !== updatedAt;
+  const isWanted = (draft: Draft): boolean =>
+    place.id ? draft.id === place.id && !isOvertaken(draft) : draft.verseKey === place.verse && !draft.updatedAt;
 
-  const begun = drafts.getState().filter(isWanted).find(isWorthKeeping) ?? saved;
+  const takenUp = named ?? drafts.getState().find(isWanted);
+  const begun = takenUp && isWorthKeeping(takenUp) ? withoutSitting(takenUp) : saved;
   if (!begun && reading.status !== 'absent') return reading;
   const initial = begun ?? {
     id: ids.next(),
@@ -68,18 +74,22 @@ export async function openNote({ records, clock, ids }: Needs, place: NotePlace)
     updatedAt: null,
   };
 
+  const sitting = ids.next();
+  const discard = (): Promise<SaveResult> => drafts.discard(sitting, takenUp);
+
   return {
     status: 'open',
     initial,
     isNew: !saved,
-    keep: (draft) => (isWorthKeeping(draft) ? drafts.keep(draft) : drafts.discard(draft.id)),
+    keep: (draft) => (isWorthKeeping(draft) ? drafts.keep({ ...draft, sitting }, takenUp) : discard()),
+    hasDraft: () => drafts.getState().some((draft) => belongsTo(draft, sitting, takenUp)),
     async save(draft) {
       await notes.save(draft);
-      await drafts.discard(draft.id);
+      await discard();
     },
     async remove() {
-      if (saved) await notes.remove(noteKey(saved));
-      await drafts.discard(initial.id);
+      if (saved && !isOvertaken(initial)) await notes.remove(noteKey(saved));
+      await discard();
     },
   };
 }

@@ -1,5 +1,5 @@
 import { memo, useState, type ReactElement } from 'react';
-import type { Draft } from '../../core/records/drafts';
+import { draftKey, type KeptDraft } from '../../core/records/drafts';
 import type { Entry } from '../../core/records/entry';
 import { noteIdOf } from '../../core/records/note';
 import type { Undo } from '../../core/records/shelf';
@@ -40,13 +40,13 @@ const NoteRow = memo(function NoteRow({ entry }: { entry: Entry }) {
   );
 });
 
-function DraftRow({ draft }: { draft: Draft }): ReactElement {
+function DraftRow({ draft }: { draft: KeptDraft }): ReactElement {
   const { t } = useTranslation();
   const { drafts } = useServices().records;
   const { navigate } = useNavigate();
 
   async function remove(): Promise<Undo> {
-    await drafts.discard(draft.id);
+    await drafts.discard(draftKey(draft));
     return async () => void (await drafts.keep(draft));
   }
 
@@ -55,7 +55,7 @@ function DraftRow({ draft }: { draft: Draft }): ReactElement {
       <RecordRow
         verseKey={draft.verseKey}
         time={draft.createdAt}
-        onOpen={() => navigate('Note', { verse: draft.verseKey, id: draft.id })}
+        onOpen={() => navigate('Note', { verse: draft.verseKey, id: draftKey(draft) })}
         remove={remove}
       >
         <Text variant="label" color="accent">
@@ -90,7 +90,7 @@ export function NoteList({ order, onOrder }: Ordering): ReactElement {
     <>
       <FilterField label={t('library.filter')} value={query} onChangeText={setQuery} />
       <ListHeader count={isDone ? t('library.noteCount', { count: matches.length }) : ''} {...{ order, onOrder }} />
-      {!query && drafts.map((draft) => <DraftRow key={draft.id} draft={draft} />)}
+      {!query && drafts.map((draft) => <DraftRow key={draftKey(draft)} draft={draft} />)}
     </>
   );
   const noMatch = query && matches.length === 0 ? <EmptyState title={t('library.noMatch')} /> : undefined;

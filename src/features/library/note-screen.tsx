@@ -20,13 +20,11 @@ export function NoteScreen(): ReactElement {
 
   useEffect(() => void openNote(services, place).then(setOpened), [services, place]);
 
-  const id = opened?.status === 'open' && opened.initial.id;
   useEffect(
     () => () => {
-      const isKept = services.records.drafts.getState().some((draft) => draft.id === id);
-      if (isKept) services.device.toast(t('library.note.draftKept'));
+      if (opened?.status === 'open' && opened.hasDraft()) services.device.toast(t('library.note.draftKept'));
     },
-    [services, id, t],
+    [services, opened, t],
   );
 
   if (opened?.status === 'open') return <NoteForm key={opened.initial.id} editor={opened} />;

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { openNote } from '../../../src/core/records/note-editor';
 import { NoteScreen } from '../../../src/features/library/note-screen';
 import { openDevice } from '../../core/records/open-device';
+import { fakeIds } from '../../fakes/ids';
 import { renderApp, renderScreen } from '../../support/render';
 import { expectRows, press, type, withTranslations } from './helpers';
 
@@ -93,4 +95,24 @@ test('a note stays on its translation after the pack is gone', async () => {
   await type(FIELD, 'Second');
   await press('Save');
   expect(await stored()).toMatchObject([{ body: 'Second', target: 'translation', packId: 'gone' }]);
+});
+
+test('each text that tabs left of one note opens from its own row, and is deleted alone', async () => {
+  const earlier = openDevice();
+  const note = await earlier.write('3:8', 'First');
+  const open = () => openNote({ ...earlier, ids: fakeIds() }, { verse: '3:8', id: note.id });
+  const tabs = [await open(), await open(), await open()];
+  await tabs[0].keep({ ...note, body: 'Patience' });
+  await tabs[1].keep({ ...note, body: 'Mercy' });
+  await tabs[2].save({ ...note, body: 'Guidance' });
+  await renderApp({ link: '/library', storage: earlier.storage.restart() });
+  await press('Notes', 'tab');
+  await press(/Guidance/);
+  expect(await screen.findByLabelText(FIELD)).toHaveDisplayValue('Guidance');
+  await press('Back');
+  await press(/Patience/);
+  expect(await screen.findByLabelText(FIELD)).toHaveDisplayValue('Patience');
+  await press('Delete');
+  await press('Delete');
+  expectRows(/Not saved yet.*Mercy/, /Guidance/);
 });
