@@ -1,7 +1,7 @@
 import type { Bookmarks } from '../bookmark/bookmark';
-import { StorageFullError } from '../ports/errors';
 import { onePerVerse } from '../records/favourites';
 import type { Note } from '../records/note';
+import { assertSaved } from '../records/saving';
 import type { StoredValue } from '../records/stored-value';
 import type { Contents } from './contents';
 import { withoutDrafts } from './draft-notes';
@@ -46,8 +46,7 @@ export async function planImport({ records, ...stores }: BackupStores, file: Con
 
 async function change<T>(stored: StoredValue<T>, changes: Partial<T>): Promise<void> {
   if (Object.keys(changes).length === 0) return;
-  const result = await stored.update((current) => ({ ...current, ...changes }));
-  if (result !== 'saved') throw result === 'full' ? new StorageFullError() : new Error('The change was not saved');
+  assertSaved(await stored.update((current) => ({ ...current, ...changes })));
 }
 
 /** Adds a file's records and removes none. After a failure, running it again adds the rest. */

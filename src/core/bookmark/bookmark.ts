@@ -5,7 +5,9 @@ import type { VerseKey } from '../../quran/verse-key';
 import type { ClockPort } from '../ports/clock';
 import type { StoragePort } from '../ports/storage';
 import type { SaveFailure, SaveResult } from '../records/saving';
+import type { Undo } from '../records/shelf';
 import { createStoredValue, type StoredValue } from '../records/stored-value';
+import { undoable } from '../records/undoable';
 
 export const BookmarkSchema = v.object({
   verseKey: VerseKeySchema,
@@ -28,6 +30,8 @@ export type ReaderView = Bookmark['view'];
 export interface BookmarkStore extends StoredValue<Bookmarks> {
   moveTo(verseKey: VerseKey, view: ReaderView): Promise<SaveResult>;
   mark(verseKey: VerseKey, view: ReaderView): Promise<SaveResult>;
+  /** Rejects if that cannot be stored, and the place then stays. */
+  remove(name: keyof Bookmarks): Promise<Undo>;
 }
 
 interface Needs {
@@ -54,8 +58,19 @@ export function createBookmark({ storage, clock, onSaveFailure }: Needs): Bookma
     return (lastResult = result);
   }
 
+  function remove(name: keyof Bookmarks): Promise<Undo> {
+    const place = stored.getState()[name];
+    return undoable(
+      stored.update,
+      (places) => (places[name]?.updatedAt === place?.updatedAt ? { ...places, [name]: null } : places),
+      // A place that has been set since is newer than what would be put back.
+      (places) => ({ ...places, [name]: places[name] ?? place }),
+    );
+  }
+
   return {
     ...stored,
+    remove,
     moveTo: (verseKey, view) => save({ reading: at(verseKey, view) }),
     mark: (verseKey, view) => save({ reading: at(verseKey, view), marked: at(verseKey, view) }),
   };

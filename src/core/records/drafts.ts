@@ -3,7 +3,9 @@ import type { StoragePort } from '../ports/storage';
 import { TimeSchema } from './entry';
 import { NoteSchema, saysTheSame } from './note';
 import type { SaveResult } from './saving';
+import type { Undo } from './shelf';
 import { createStoredValue, type StoredValue } from './stored-value';
+import { undoable } from './undoable';
 
 const DraftSchema = v.object({
   ...NoteSchema.entries,
@@ -24,15 +26,19 @@ export const draftKey = ({ sitting, id }: KeptDraft): string => sitting ?? id;
 
 export const withoutSitting = ({ sitting: _sitting, ...draft }: KeptDraft): Draft => draft;
 
+const isSame = (a: KeptDraft, b: KeptDraft): boolean => draftKey(a) === draftKey(b) && saysTheSame(a, b);
+
 /** A draft that was taken up belongs to its taker only until the tab that it came from types more. */
 export const belongsTo = (draft: KeptDraft, key: string, takenUp?: KeptDraft): boolean =>
-  draftKey(draft) === key || (!!takenUp && draftKey(draft) === draftKey(takenUp) && saysTheSame(draft, takenUp));
+  draftKey(draft) === key || (!!takenUp && isSame(draft, takenUp));
 
 /** Notes being typed, newest first. They are stored at each keystroke, and stay in memory when that fails. */
 export interface Drafts extends Omit<StoredValue<readonly KeptDraft[]>, 'update'> {
   /** Replaces the draft of the same key, and the one that it took up. */
   keep(draft: KeptDraft, takenUp?: KeptDraft): Promise<SaveResult>;
   discard(key: string, takenUp?: KeptDraft): Promise<SaveResult>;
+  /** Rejects if that cannot be stored, and the draft then stays. */
+  remove(draft: KeptDraft): Promise<Undo>;
 }
 
 export function createDrafts(storage: StoragePort): Drafts {
@@ -49,5 +55,11 @@ export function createDrafts(storage: StoragePort): Drafts {
     ...store,
     keep: (draft, takenUp) => update((drafts) => [draft, ...without(drafts, draftKey(draft), takenUp)]),
     discard: (key, takenUp) => update((drafts) => without(drafts, key, takenUp)),
+    remove: (draft) =>
+      undoable(
+        update,
+        (drafts) => drafts.filter((other) => !isSame(other, draft)),
+        (drafts) => (drafts.some((other) => draftKey(other) === draftKey(draft)) ? drafts : [draft, ...drafts]),
+      ),
   };
 }

@@ -5,7 +5,24 @@ import { BULK_PREFIX, type StoragePort } from '../ports/storage';
 export type SaveFailure = 'full' | 'failed' | 'newer';
 export type SaveResult = 'saved' | SaveFailure;
 
-export const failureOf = (error: unknown): SaveFailure => (error instanceof StorageFullError ? 'full' : 'failed');
+class NotSavedError extends Error {
+  override readonly name = 'NotSavedError';
+  readonly failure: SaveFailure;
+
+  constructor(failure: SaveFailure) {
+    super(`The change was not saved: ${failure}`);
+    this.failure = failure;
+  }
+}
+
+export function assertSaved(result: SaveResult): void {
+  if (result !== 'saved') throw new NotSavedError(result);
+}
+
+export function failureOf(error: unknown): SaveFailure {
+  if (error instanceof NotSavedError) return error.failure;
+  return error instanceof StorageFullError ? 'full' : 'failed';
+}
 
 export const SET_ASIDE_PREFIX = `${BULK_PREFIX}set-aside/`;
 

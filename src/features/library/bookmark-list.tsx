@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import type { Bookmark, Bookmarks } from '../../core/bookmark/bookmark';
-import type { Undo } from '../../core/records/shelf';
 import { useTranslation } from '../../i18n/translation';
 import { Divider } from '../../ui/section';
 import { useOpenVerse } from '../common/routes';
@@ -15,20 +14,13 @@ function PlaceRow({ name, place }: { name: keyof Bookmarks; place: Bookmark }): 
   const { t } = useTranslation();
   const { bookmark } = useServices();
   const openVerse = useOpenVerse();
-
-  // The bookmark reports its own failures to save.
-  async function remove(): Promise<Undo> {
-    await bookmark.update((places) => ({ ...places, [name]: null }));
-    return async () => void (await bookmark.update((places) => ({ ...places, [name]: place })));
-  }
-
   return (
     <RecordRow
       verseKey={place.verseKey}
       time={place.updatedAt}
       kind={t(name === 'reading' ? 'home.continue' : 'home.marked')}
       onOpen={() => openVerse(place.verseKey, place.view)}
-      remove={remove}
+      remove={() => bookmark.remove(name)}
     >
       <VersePreview verseKey={place.verseKey} />
     </RecordRow>

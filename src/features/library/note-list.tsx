@@ -2,7 +2,6 @@ import { memo, useState, type ReactElement } from 'react';
 import { draftKey, type KeptDraft } from '../../core/records/drafts';
 import type { Entry } from '../../core/records/entry';
 import { noteIdOf } from '../../core/records/note';
-import type { Undo } from '../../core/records/shelf';
 import { useTranslation } from '../../i18n/translation';
 import { EmptyState } from '../../ui/empty-state';
 import { FilterField } from '../../ui/filter-field';
@@ -44,19 +43,13 @@ function DraftRow({ draft }: { draft: KeptDraft }): ReactElement {
   const { t } = useTranslation();
   const { drafts } = useServices().records;
   const { navigate } = useNavigate();
-
-  async function remove(): Promise<Undo> {
-    await drafts.discard(draftKey(draft));
-    return async () => void (await drafts.keep(draft));
-  }
-
   return (
     <>
       <RecordRow
         verseKey={draft.verseKey}
         time={draft.createdAt}
         onOpen={() => navigate('Note', { verse: draft.verseKey, id: draftKey(draft) })}
-        remove={remove}
+        remove={() => drafts.remove(draft)}
       >
         <Text variant="label" color="accent">
           {t('library.note.draft')}

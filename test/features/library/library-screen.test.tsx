@@ -95,3 +95,31 @@ test('the place last read and the one set by hand are listed, and each can be de
   await press('Undo');
   expect(bookmark.getState()).toEqual(before);
 });
+
+describe.each([
+  ['a bookmark', 'Bookmark', ({ bookmark }) => bookmark.moveTo('18:10', 'verse')],
+  ['a draft', 'Notes', ({ drafts, draft }) => drafts.keep(draft('18:10', 'Begun'))],
+])('%s', (_, tab, prepare) => {
+  test('whose deletion is not stored stays, and is not called deleted', async () => {
+    const { storage, device } = await openLibrary(prepare);
+    await press(tab, 'tab');
+    storage.failWrites();
+    await press(/^Delete/);
+    expect(device.toasts).toEqual(['Not saved. Try again.']);
+    expect(screen.queryByText('Undo')).toBeNull();
+    expectRows(/18:10/);
+  });
+
+  test('whose Undo is not stored can be undone again', async () => {
+    const { storage, device } = await openLibrary(prepare);
+    await press(tab, 'tab');
+    const before = new Map(storage.data);
+    await press(/^Delete/);
+    storage.failWrites('full');
+    await press('Undo');
+    expect(device.toasts).toEqual([expect.stringContaining('this device is full')]);
+    storage.mend();
+    await press('Undo');
+    expect(storage.data).toEqual(before);
+  });
+});
