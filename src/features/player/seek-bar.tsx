@@ -9,6 +9,8 @@ import { useServices } from '../common/services';
 import { Slider } from './slider';
 
 const STEP_MS = 100;
+/** The time is spoken in whole seconds, so a shorter stride could sound like none. */
+const SHORTEST_STRIDE_MS = 1000;
 
 function clockTime(ms: number): string {
   const seconds = Math.floor(ms / 1000);
@@ -38,6 +40,7 @@ export function SeekBar(): ReactElement {
         min={0}
         max={durationMs}
         step={STEP_MS}
+        stride={Math.max(SHORTEST_STRIDE_MS, Math.round(durationMs / 10))}
         onSlide={setDraggedMs}
         onRelease={seek}
       />

@@ -4,7 +4,7 @@ import { TOUCH_TARGET } from '../../ui/tokens';
 import type { SliderProps } from './slider-props';
 
 /** The browser's own, since the library's web slider takes no keyboard. */
-export function Slider({ label, valueText, onSlide, onRelease, ...range }: SliderProps): ReactElement {
+export function Slider({ label, valueText, stride: _, onSlide, onRelease, ...range }: SliderProps): ReactElement {
   const { colors, dark } = useTheme();
   const input = useRef<HTMLInputElement>(null);
 

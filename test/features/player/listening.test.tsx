@@ -1,3 +1,4 @@
+import NativeSlider from '@react-native-community/slider';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { packState } from '../../../src/core/downloads/pack-state';
@@ -50,6 +51,8 @@ async function show(element: ReactElement, { online = true } = {}) {
   );
 }
 
+const slider = (name: string) => screen.getByRole('adjustable', { name }).findByType(NativeSlider);
+
 async function press(name: string | RegExp, role = 'button') {
   fireEvent.press((await screen.findAllByRole(role, { name })).at(-1)!);
   await act(settle);
@@ -97,7 +100,7 @@ test('the full player sets a range that cannot run backwards, a timer, a speed a
   await press('Play');
   await press(/^Repeat/);
   await press('Range', 'radio');
-  fireEvent(screen.getByLabelText('To verse'), 'valueChange', 3);
+  fireEvent(slider('To verse'), 'valueChange', 3);
   await press('Increase: To verse');
   await press('Increase: Each verse');
   await press('Done');
@@ -108,7 +111,7 @@ test('the full player sets a range that cannot run backwards, a timer, a speed a
   expect(screen.getByText('30 min left')).toBeVisible();
   await press(/^Speed/);
   await press('0.75×', 'radio');
-  fireEvent(screen.getByLabelText('Place in the verse'), 'slidingComplete', 2000);
+  fireEvent(slider('Place in the verse'), 'slidingComplete', 2000);
   expect(audio.playlist).toMatchObject({ positionMs: 2000, levels: { speed: 0.75 } });
   await act(settle);
 });
