@@ -24,7 +24,8 @@ function useReduceMotion(): boolean {
 export function Themed({ children }: { children: ReactNode }): ReactElement {
   const { language } = useTranslation();
   const system = useColorScheme();
-  const dark = useSettings(({ theme }) => (theme === 'system' ? system : theme) === 'dark');
+  const chosen = useSettings((settings) => settings.theme);
+  const dark = (chosen === 'system' ? system : chosen) === 'dark';
   const palette = useSettings(
     (settings) => PALETTE_NAMES.find((name) => name === settings.palette) ?? PALETTE_NAMES[0],
   );
@@ -44,7 +45,7 @@ export function Themed({ children }: { children: ReactNode }): ReactElement {
       reduceMotion,
     };
   }, [palette, dark, language, fontFamily, reduceMotion]);
-  useEffect(() => dressWindow(theme), [theme]);
+  useEffect(() => dressWindow(theme, chosen), [theme, chosen]);
 
   return (
     <ThemeContext value={theme}>
