@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { StorageFullError } from '../core/ports/errors';
 import { DOWNLOADS_FOLDER, type FilesPort } from '../core/ports/files';
 
@@ -53,6 +54,7 @@ export const files: FilesPort = {
     const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, DOWNLOADS_FOLDER, path));
     if (exists) (isDirectory ? folderAt(path) : fileAt(path)).delete();
   },
-  freeBytes: async () => Paths.availableDiskSpace,
+  // iOS's figure leaves out what it would purge to make room, so there only a failed write shows a full disk.
+  freeBytes: async () => (Platform.OS === 'ios' ? Infinity : Paths.availableDiskSpace),
   exclusively: (_name, task) => task(),
 };
