@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { version } from '../../package.json';
+import { LANGUAGES } from '../../src/i18n/languages';
 
 let android, application, plist, entitlements;
 beforeAll(() => {
@@ -52,8 +53,14 @@ test("Android's store has room for 5,000 full notes of three-byte letters, twice
   expect(value * 1e6).toBeGreaterThan(2 * 5000 * 2000 * 3);
 });
 
+test("iOS's own text may be in any of the interface's languages, and Android's is not narrowed to them", () => {
+  expect(plist.CFBundleLocalizations).toEqual(LANGUAGES.map(({ code }) => code));
+  expect(application.$['android:localeConfig']).toBeUndefined();
+});
+
 test("I18nManager stays left-to-right while Android's views may mirror", () => {
   expect(plist.ExpoLocalization_supportsRTL).toBe(false);
+  expect(plist.ExpoLocalization_forcesRTL).toBeUndefined();
   expect(android.strings.resources.string.find(({ $ }) => $.name === 'ExpoLocalization_supportsRTL')._).toBe('false');
   expect(application.$['android:supportsRtl']).toBe('true');
 });

@@ -39,3 +39,8 @@ test('iOS marks the downloads folder as excluded from backup while it launches',
   expect(launch).toContain(`.appendingPathComponent("${DOWNLOADS_FOLDER}"`);
   expect(launch).toContain('isExcludedFromBackup = true');
 });
+
+test("iOS does not mirror sliders by the phone's language", () => {
+  const [launch] = /didFinishLaunchingWithOptions.*?return /s.exec(read('ios/QuranTranslation/AppDelegate.swift'));
+  expect(launch).toContain('UISlider.appearance().semanticContentAttribute = .forceLeftToRight');
+});
