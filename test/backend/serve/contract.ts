@@ -84,11 +84,14 @@ export function backendContract(start) {
     expect((await get(path, { ...accepted, range: `bytes=${bytes.length}-` })).status).toBe(416);
   });
 
-  test('lets a page on another origin resume a download and see a 404', async () => {
-    const wanted = { 'access-control-request-method': 'GET', 'access-control-request-headers': 'range,if-range' };
+  test('lets a page on another origin resume or renew a download, and see a 404', async () => {
+    const wanted = {
+      'access-control-request-method': 'GET',
+      'access-control-request-headers': 'range,if-range,cache-control',
+    };
     const preflight = await get(`${PACK}.gz`, { ...OTHER_ORIGIN, ...wanted }, 'OPTIONS');
     expect(preflight).toMatchObject({ status: 204, headers: { 'access-control-allow-origin': '*' } });
-    expect(preflight.headers['access-control-allow-headers']).toMatch(/^Range, If-Range/);
+    expect(preflight.headers['access-control-allow-headers']).toMatch(/^Range, If-Range.*, Cache-Control/);
 
     const part = await get(`${PACK}.gz`, { ...OTHER_ORIGIN, range: 'bytes=5-' });
     expect(part.headers).toMatchObject({
