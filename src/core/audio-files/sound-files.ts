@@ -4,6 +4,7 @@ import { failureOf } from '../downloads/failure';
 import type { Backend } from '../downloads/request';
 import { createTransfer, PART_SUFFIX } from '../downloads/transfer';
 import { createKeyedTurns } from '../downloads/turns';
+import { writeWhole } from '../downloads/write-whole';
 import type { FilesPort, FileUri } from '../ports/files';
 import { CACHE_FOLDER, downloadedPath } from './paths';
 import { silentWav } from './silent-wav';
@@ -69,9 +70,7 @@ export function createSoundFiles(ports: Backend & { files: FilesPort }): SoundFi
       const present = await files.size(to);
       if (present) return present;
       const bytes = silentWav(sound.lengthMs);
-      await files.remove(to + PART_SUFFIX);
-      await files.append(to + PART_SUFFIX, bytes);
-      await files.move(to + PART_SUFFIX, to);
+      await writeWhole(files, { to, part: to + PART_SUFFIX }, bytes);
       return bytes.length;
     } catch (error) {
       await files.remove(to + PART_SUFFIX);

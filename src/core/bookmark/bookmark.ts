@@ -4,6 +4,7 @@ import { PAGES } from '../../quran/divisions';
 import type { VerseKey } from '../../quran/verse-key';
 import type { ClockPort } from '../ports/clock';
 import type { StoragePort } from '../ports/storage';
+import { timeText } from '../records/entry';
 import type { SaveFailure, SaveResult } from '../records/saving';
 import type { Undo } from '../records/shelf';
 import { createStoredValue, type StoredValue } from '../records/stored-value';
@@ -47,7 +48,7 @@ export function createBookmark({ storage, clock, onSaveFailure }: Needs): Bookma
     verseKey,
     page: PAGES.of(verseKey),
     view,
-    updatedAt: new Date(clock.now()).toISOString(),
+    updatedAt: timeText(clock.now()),
   });
   let lastResult: SaveResult = 'saved';
 

@@ -29,11 +29,13 @@ export interface PackState extends PackRecord {
 /** By `packKey`. A pack that was never asked for, or was removed, is absent. */
 export type PacksState = Readonly<Record<string, PackState>>;
 
-export const STATUS_AFTER: Partial<Record<Failure, PackStatus>> = {
+const STATUS_AFTER: Partial<Record<Failure, PackStatus>> = {
   offline: 'waiting',
   cancelled: 'paused',
   unavailable: 'unavailable',
 };
+
+export const statusAfter = (failure: Failure): PackStatus => STATUS_AFTER[failure] ?? 'failed';
 
 export const packKey = ({ kind, id }: PackRef): string => `${kind}/${id}`;
 
@@ -43,7 +45,7 @@ export const isComplete = ({ entry, installed }: PackRecord): boolean => install
 
 export function statusOf(record: PackRecord, running: boolean): PackStatus {
   if (isComplete(record)) return 'ready';
-  if (record.failure) return STATUS_AFTER[record.failure] ?? 'failed';
+  if (record.failure) return statusAfter(record.failure);
   return running ? 'downloading' : 'waiting';
 }
 

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { surahOf } from '../../quran/verse-key';
+import { writeWhole } from '../downloads/write-whole';
 import type { FilesPort } from '../ports/files';
 import { BULK_PREFIX, type StoragePort } from '../ports/storage';
 import { readPairs } from './batches';
@@ -34,11 +35,8 @@ export function createSpareCopy(storage: StoragePort, files: FilesPort): SpareCo
   }
 
   async function writeSurah(surah: number, keys: readonly string[]): Promise<void> {
-    const pairs = await readPairs(storage, keys);
-    const part = `${FOLDER}/${surah}.part`;
-    await files.remove(part);
-    await files.append(part, new TextEncoder().encode(JSON.stringify(pairs)));
-    await files.move(part, `${FOLDER}/${surah}.json`);
+    const bytes = new TextEncoder().encode(JSON.stringify(await readPairs(storage, keys)));
+    await writeWhole(files, { to: `${FOLDER}/${surah}.json`, part: `${FOLDER}/${surah}.part` }, bytes);
   }
 
   async function writeStale(): Promise<void> {

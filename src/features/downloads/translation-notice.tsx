@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { findPack, STATUS_AFTER } from '../../core/downloads/pack-state';
+import { findPack, statusAfter } from '../../core/downloads/pack-state';
 import { useTranslation } from '../../i18n/translation';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/row';
@@ -47,7 +47,7 @@ function CatalogNotice({ id }: { id?: string }): ReactElement | null {
   if (isListed || !failure) return null;
   return (
     <Notice>
-      <DownloadStatus status={STATUS_AFTER[failure] ?? 'failed'} failure={failure} progress={0} onResume={retry} />
+      <DownloadStatus status={statusAfter(failure)} failure={failure} progress={0} onResume={retry} />
     </Notice>
   );
 }

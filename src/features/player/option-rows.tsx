@@ -11,6 +11,7 @@ import { Row } from '../../ui/row';
 import { Divider } from '../../ui/section';
 import { joinFacts } from '../common/names';
 import { useServices } from '../common/services';
+import { useFormatDecimal } from '../downloads/use-format-decimal';
 import { PickerRow } from './picker-row';
 import { RepeatSheet } from './repeat-sheet';
 import { useSetupRequest } from './setup-request';
@@ -70,11 +71,9 @@ export function OptionRows(): ReactElement {
   const { player } = useServices();
   const setup = useSetupRequest();
   const names = useSourceNames();
+  const formatDecimal = useFormatDecimal();
   const { voices, speed } = usePlayer(({ options }) => options);
-  const speeds = SPEEDS.map((value) => ({
-    value,
-    label: t('player.speedValue', { speed: String(value).replace('.', t('downloads.size.decimalMark')) }),
-  }));
+  const speeds = SPEEDS.map((value) => ({ value, label: t('player.speedValue', { speed: formatDecimal(value) }) }));
   return (
     <>
       <Divider />

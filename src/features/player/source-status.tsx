@@ -3,7 +3,7 @@ import type { AudioSource } from '../../catalog/audio-source';
 import { finishedVerses, pendingVerses } from '../../core/audio-files/audio-download';
 import { bytesOf } from '../../core/audio-files/sizes';
 import { countOf } from '../../core/audio-files/verse-set';
-import { STATUS_AFTER } from '../../core/downloads/pack-state';
+import { statusAfter } from '../../core/downloads/pack-state';
 import { useTranslation } from '../../i18n/translation';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/row';
@@ -25,7 +25,7 @@ export function SourceStatus({ source }: { source: AudioSource }): ReactElement 
   const resume = (): void => void audioDownloads.resume(source.id);
 
   if (pendingVerses(download).length > 0) {
-    const status = failure ? (STATUS_AFTER[failure] ?? 'failed') : 'downloading';
+    const status = failure ? statusAfter(failure) : 'downloading';
     const progress = countOf(finishedVerses(download)) / countOf(wanted);
     return (
       <DownloadStatus
