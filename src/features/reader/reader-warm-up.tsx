@@ -3,7 +3,8 @@ import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { Dimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { PAGES } from '../../quran/divisions';
-import type { VerseKey } from '../../quran/verse-key';
+import type { Mushaf } from '../../quran/mushaf/mushaf';
+import { FIRST_VERSE, surahOf, type VerseKey } from '../../quran/verse-key';
 import { Rehearsal } from '../../ui/rehearsal';
 import { useAfter } from '../../ui/use-after';
 import { useServices } from '../common/services';
@@ -15,13 +16,13 @@ import { MushafPager } from './mushaf/mushaf-pager';
 import { ReaderBar } from './reader-bar';
 import { createReader, ReaderContext, useReader } from './reader-context';
 import { createScrolling } from './verses/scrolling';
+import { SurahStart } from './verses/surah-ends';
 import { VerseRow } from './verses/verse-row';
 import { VerseView } from './verses/verse-view';
 
 const ignore = (): void => {};
 
-/** Once, at the verse that it is first given. */
-function ReaderRehearsal({ verse }: { verse: VerseKey }): ReactElement {
+function ReaderRehearsal({ mushaf, verse }: { mushaf: Mushaf; verse: VerseKey }): ReactElement {
   const services = useServices();
   const [rehearsal] = useState(() => {
     const reader = createReader(services, { verse, view: 'verse' }, ignore);
@@ -32,6 +33,7 @@ function ReaderRehearsal({ verse }: { verse: VerseKey }): ReactElement {
         <ReaderContext value={reader}>
           <ReaderBar />
           <VerseView {...{ width, height }} />
+          <SurahStart drawn {...{ mushaf, width }} surah={surahOf(verse)} />
           <VerseRow {...{ verse, width, scrolling }} screenHeight={height} />
           <MushafPager {...{ width, height }} onTap={ignore} />
         </ReaderContext>
@@ -46,11 +48,13 @@ const WarmUp = memo(function WarmUp({ verse }: { verse: VerseKey }) {
   usePackFont(translations[0]?.entry.fontId);
   usePackFont(translations[1]?.entry.fontId);
   useVerseText(verse);
+  // The basmala's.
+  useVerseText(FIRST_VERSE);
   const { mushaf } = useDrawable(verse);
   const waiting = useTransliterationWaiting(verse);
-  const [loaded, setLoaded] = useState(false);
-  if (mushaf && !waiting && !loaded) setLoaded(true);
-  return loaded && <ReaderRehearsal key={translations.length} verse={verse} />;
+  const [loaded, setLoaded] = useState<{ mushaf: Mushaf; verse: VerseKey }>();
+  if (mushaf && !waiting && !loaded) setLoaded({ mushaf, verse });
+  return loaded && <ReaderRehearsal key={translations.length} {...loaded} />;
 });
 
 /** Readies both views of a verse once its screen has come to rest, so that either opens at once and whole. */

@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { surahOf, verseOf, versesOfSurah } from '../../../quran/verse-key';
 import { ListCell } from '../../../ui/list-cell';
+import { ListScroller } from '../../../ui/list-scroller';
 import { useTheme } from '../../../ui/theme';
 import { COLUMN_WIDTH, space } from '../../../ui/tokens';
 import { useAfter } from '../../../ui/use-after';
@@ -18,6 +19,8 @@ import { SurahEnd, SurahStart } from './surah-ends';
 import { VerseRow } from './verse-row';
 
 const MOST_ROWS_SHOWN = 12;
+/** Enough for a fling to find its rows drawn. */
+const DRAW_DISTANCE = 800;
 
 function SurahList({ surah, width, height }: Size & { surah: number }): ReactElement {
   const { clock } = useServices();
@@ -44,6 +47,7 @@ function SurahList({ surah, width, height }: Size & { surah: number }): ReactEle
     >
       <FlashList
         CellRendererComponent={ListCell}
+        renderScrollComponent={ListScroller}
         ref={attach}
         testID="verse-list"
         data={verses}
@@ -60,13 +64,13 @@ function SurahList({ surah, width, height }: Size & { surah: number }): ReactEle
         ListHeaderComponent={<SurahStart {...{ mushaf, surah }} width={textWidth} drawn={whole || first === 0} />}
         ListFooterComponent={whole ? <SurahEnd surah={surah} /> : null}
         initialScrollIndex={first || undefined}
-        drawDistance={painted ? height / 2 : 0}
+        drawDistance={painted ? DRAW_DISTANCE : 0}
         overrideProps={{ initialDrawBatchSize: 1 }}
         onCommitLayoutEffect={onLaidOut}
         onContentSizeChange={onLaidOut}
         onScrollBeginDrag={onReaderInput}
         onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
-        scrollEventThrottle={16}
+        scrollEventThrottle={30}
       />
     </View>
   );
