@@ -22,8 +22,10 @@ const tab = <Name extends keyof TabRoutes>(name: Name, params?: TabRoutes[Name])
 
 const overTabs = (name: string, params?: object): State => ({ index: 1, routes: [{ name: 'Tabs' }, { name, params }] });
 
-function placeAt(path: string): Routes['Reader'] | undefined {
+function placeAt(path: string, reading?: VerseKey): Routes['Reader'] | undefined {
   const [, name, part] = /^(page|juz|hizb)\/(\d+)$/.exec(path) ?? [];
+  // The address names only the page, and a reload must not move the reader's place on it.
+  if (name === 'page' && reading && PAGES.of(reading) === Number(part)) return { verse: reading, view: 'mushaf' };
   if (name && DIVISIONS[name].has(Number(part))) {
     return { verse: DIVISIONS[name].firstVerse(Number(part)), view: name === 'page' ? 'mushaf' : undefined };
   }
@@ -38,7 +40,7 @@ export const pathOf = (link: string): string =>
 
 export const isRootPath = (path: string): boolean => /^\/*(index\.html)?([?#]|$)/.test(path);
 
-export function stateFromPath(link: string): State {
+export function stateFromPath(link: string, reading?: VerseKey): State {
   const [, location, query] = /^([^?#]*)\??([^#]*)/.exec(link) as RegExpExecArray;
   const path = location.toLowerCase().split('/').filter(Boolean).join('/');
   if (isRootPath(path)) return tab('Home');
@@ -46,7 +48,7 @@ export function stateFromPath(link: string): State {
   if (path === 'library') return tab('Library');
   const plain = Object.entries(PLAIN_PATHS).find(([, known]) => known === path);
   if (plain) return overTabs(plain[0]);
-  const place = placeAt(path);
+  const place = placeAt(path, reading);
   return place ? overTabs('Reader', place) : tab('Home', { badLink: true });
 }
 

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, type InitialState, type LinkingOptions } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
-import type { DevicePort } from '../core/ports/device';
+import type { Services } from '../core/services';
 import type { Routes } from '../features/common/routes';
 import { useServices } from '../features/common/services';
 import { ReaderScreen } from '../features/reader/reader-screen';
@@ -12,18 +12,19 @@ import { pathFromState, pathOf, stateFromPath } from './links';
 import { screenLayout } from './screen-layout';
 import { Stack } from './stack';
 
-const linkingOf = (device: DevicePort): LinkingOptions<Routes> => ({
+const linkingOf = ({ device, bookmark }: Services): LinkingOptions<Routes> => ({
   prefixes: [''],
   getInitialURL: async () => pathOf((await device.openingLink()) ?? ''),
   subscribe: (listener) => device.onLink((link) => listener(pathOf(link))),
-  getStateFromPath: stateFromPath as LinkingOptions<Routes>['getStateFromPath'],
+  getStateFromPath: (path) => stateFromPath(path, bookmark.getState().reading?.verseKey),
   getPathFromState: pathFromState,
 });
 
 export function Navigation({ firstRun, recovered }: { firstRun: boolean; recovered: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { bookmark, device, settings } = useServices();
-  const linking = useMemo(() => linkingOf(device), [device]);
+  const services = useServices();
+  const { bookmark, settings } = services;
+  const linking = useMemo(() => linkingOf(services), [services]);
   const { colors, dark, direction, reduceMotion } = useTheme();
 
   const [initialState] = useState((): InitialState | undefined => {

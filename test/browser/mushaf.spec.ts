@@ -104,3 +104,15 @@ test('Large text reflows the same page and opens at the verse', async ({ page })
   await longPress(page, page.getByTestId('mushaf-verse-18:14'));
   await expect(page.getByRole('dialog')).toContainText('18:14');
 });
+
+test('a reload keeps the exact verse, and a link to another page goes to its first', async ({ page }) => {
+  await openApp(page, '/18/10');
+  await button(page, 'Show mushaf view').click();
+  await expect(page).toHaveURL('/page/294');
+  await page.reload();
+  await button(page, 'Show verse view').click();
+  await expectAtTop(page, '18:10');
+  await page.goto('/page/295');
+  await button(page, 'Show verse view').click();
+  await expectAtTop(page, '18:16');
+});

@@ -30,6 +30,7 @@ test('2:282 opens at the top with two translations at the largest sizes, and sta
 
 test('scrolling through a tall verse leaves none of its lines undrawn', async ({ page }) => {
   await openApp(page, '/2/282', { arabicSize: 44 });
+  await expect(verseRow(page, '2:280')).toBeAttached();
   await expectAtTop(page, '2:282');
   await page.mouse.move(200, 400);
   for (let step = 0; step < 3; step++) {
@@ -108,4 +109,20 @@ test('the browser’s Back leaves the Reader in one step, however far it has mov
   await expect(page).toHaveURL('/3/1');
   await page.goBack();
   await expect(page.getByTestId('continue-reading')).toContainText('3:1');
+});
+
+test('a covered screen keeps its scroll position, and takes no keys', async ({ page }) => {
+  const row = page.locator('button', { has: page.getByText('Maryam', { exact: true }) });
+  await openApp(page);
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    await expect(row).toBeInViewport({ ratio: 1, timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await row.click();
+  await button(page, 'Back').focus();
+  await page.keyboard.press('Shift+Tab');
+  await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+  await button(page, 'Back').click();
+  await expect(row).toBeInViewport({ ratio: 1 });
 });

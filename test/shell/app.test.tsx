@@ -1,14 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { fakeDevice } from '../fakes/device';
 import { fakeNetwork } from '../fakes/network';
 import { sampleTranslation, siteOf } from '../fakes/site';
-import { layOutReader, renderApp } from '../support/render';
-
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+import { layOutReader, press, renderApp } from '../support/render';
 
 test('first run starts in the device’s language and ends on Home with what was chosen', async () => {
   const network = fakeNetwork(siteOf(sampleTranslation({ id: 'en-one' }), sampleTranslation({ id: 'kn-one' })));
-  const { settings, packs } = await renderApp({
+  const { settings, packs, mountAgain } = await renderApp({
     settings: null,
     network,
     device: fakeDevice({ languages: ['tcy-IN', 'kn-IN'] }),
@@ -32,6 +30,10 @@ test('first run starts in the device’s language and ends on Home with what was
     theme: 'dark',
     palette: 'ottoman',
   });
+
+  // As Android does when the system's text size changes.
+  mountAgain();
+  await screen.findByText('Start with Al-Fatiha');
 });
 
 test('the juz index opens the Reader at the juz', async () => {

@@ -26,7 +26,7 @@ export async function renderApp(options: Options = {}) {
   const { app, services } = await prepare(options);
   render(<App {...app} />);
   await act(async () => {});
-  return services;
+  return { ...services, mountAgain: () => (screen.unmount(), render(<App {...app} />)) };
 }
 
 const Stack = createNativeStackNavigator();
@@ -53,3 +53,6 @@ export async function layOutReader(width = 390, height = 760) {
   fireEvent(await screen.findByTestId('reader'), 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
   await act(async () => {});
 }
+
+export const press = async (name: string | RegExp, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));

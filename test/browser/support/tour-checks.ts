@@ -10,6 +10,11 @@ export async function enlargeText(page: Page, percent: number) {
   await devtools.send('Page.setFontSizes', { fontSizes: { standard: (16 * percent) / 100 } });
 }
 
+const LOOKS = [
+  { uiLanguage: 'en', theme: 'light' },
+  { uiLanguage: 'ar', theme: 'dark' },
+] as const;
+
 const FITTINGS = [
   ['kn', 100],
   ['ta', 100],
@@ -21,8 +26,10 @@ const FITTINGS = [
 
 export function checkTours(tours: Record<string, Tour>) {
   for (const [name, tour] of Object.entries(tours)) {
-    test(`${name}: axe finds no violation`, ({ page }) =>
-      takeTour(page, tour, { uiLanguage: 'en' }, (stop) => expectAccessible(page, stop)));
+    for (const look of LOOKS) {
+      test(`${name}: axe finds no violation in ${look.uiLanguage}, ${look.theme}`, ({ page }) =>
+        takeTour(page, tour, look, (stop) => expectAccessible(page, stop)));
+    }
 
     for (const [uiLanguage, percent] of FITTINGS) {
       test(`${name}: nothing is cut off at 320 px in ${uiLanguage}, with text at ${percent}%`, async ({ page }) => {

@@ -41,6 +41,14 @@ async function start(verse = '18:10', view = 'verse') {
 }
 
 describe('the place', () => {
+  test('leaves a bookmark alone that was restored while another screen covered the Reader', async () => {
+    const { attend, bookmark, leave, saved } = await start('1:1');
+    leave();
+    await bookmark.moveTo('18:10', 'verse');
+    attend()();
+    expect(saved()).toBe('18:10');
+  });
+
   test('is saved on opening, and keeps its exact verse through both views', async () => {
     const { place, bookmark, clock } = await start();
     place.toggleView();

@@ -3,9 +3,7 @@ import { PAGES } from '../../../src/quran/divisions';
 import { readGeneratedPiece } from '../../../tools/step';
 import { fakeNetwork } from '../../fakes/network';
 import { sampleText, sampleTranslation, siteOf } from '../../fakes/site';
-import { layOutReader, renderApp } from '../../support/render';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+import { layOutReader, press, renderApp } from '../../support/render';
 
 async function read(link, options = {}) {
   const services = await renderApp({ link, ...options });

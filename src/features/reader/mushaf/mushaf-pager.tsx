@@ -30,7 +30,7 @@ function Spreads({
   const { place } = useReader();
   const [reached, setReached] = useState<number>();
   // The next page is drawn already, so nothing that a turn changes need hold up its paint.
-  const [{ count, opening, pagesOf, offsetOf, attach, onDrawn, onScroll, turn }] = useState(() =>
+  const [{ count, opening, pagesOf, offsetOf, attach, onDrawn, onLaidOut, onScroll, turn }] = useState(() =>
     createPaging(place, { width, perSpread, onLeap, onReached: (spread) => startTransition(() => setReached(spread)) }),
   );
   const current = reached ?? opening;
@@ -48,8 +48,8 @@ function Spreads({
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
-        contentOffset={{ x: offsetOf(opening), y: 0 }}
         contentContainerStyle={{ width: count * width, paddingLeft: offsetOf(drawn[0]) }}
+        onContentSizeChange={onLaidOut}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.x)}
       >

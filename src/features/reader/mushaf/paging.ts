@@ -16,6 +16,7 @@ export interface Paging {
   attach(list: Scroller | null): () => void;
   /** A spread is in the list until the returned function is called. */
   onDrawn(spread: number): () => void;
+  onLaidOut(): void;
   onScroll(offset: number): void;
   turn(by: number): void;
 }
@@ -58,7 +59,7 @@ export function createPaging(place: PlaceStore, { width, perSpread, onReached, o
     offsetOf,
     attach(attached) {
       list = attached;
-      // A scroll view in a browser takes no `contentOffset`.
+      // A browser reports the layout only after the paint.
       show(shown);
       report();
       const unsubscribe = place.subscribe(({ jumps }, before) => {
@@ -75,6 +76,9 @@ export function createPaging(place: PlaceStore, { width, perSpread, onReached, o
     onDrawn(spread) {
       drawn.add(spread);
       return () => void drawn.delete(spread);
+    },
+    onLaidOut() {
+      if (!opened) show(shown);
     },
     onScroll(offset) {
       // A browser sends one last event, at offset 0, after the list has gone.

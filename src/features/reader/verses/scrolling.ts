@@ -1,4 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import type { NativeScrollEvent } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import type { ClockPort } from '../../../core/ports/clock';
 import type { PlaceStore } from '../../../core/reading/place';
@@ -16,7 +17,7 @@ export interface Scrolling {
   attach(list: FlashListRef<VerseKey> | null): (() => void) | undefined;
   onLaidOut(): void;
   onReaderInput(): void;
-  onScroll(offset: number): void;
+  onScroll(event: NativeScrollEvent): void;
 }
 
 /**
@@ -88,10 +89,12 @@ export function createScrolling(place: PlaceStore, verses: readonly VerseKey[], 
     onReaderInput() {
       held = false;
     },
-    onScroll(y) {
+    onScroll({ contentOffset: { y }, contentSize, layoutMeasurement }) {
       // A browser sends one last event, at offset 0, after the list has gone.
       if (!list) return;
-      const strayed = Math.abs(y - offset.getState()) > 1;
+      // A list that ends, or is given more room, stops short of its last verses by itself.
+      const stoppedShort = y < offset.getState() && y + layoutMeasurement.height >= contentSize.height - 1;
+      const strayed = !stoppedShort && Math.abs(y - offset.getState()) > 1;
       offset.setState(y);
       if (held && !strayed) return;
       if (held && !quiet) return hold();

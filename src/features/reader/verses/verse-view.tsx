@@ -69,7 +69,7 @@ function SurahList({ surah, width, height }: Size & { surah: number }): ReactEle
         onCommitLayoutEffect={onLaidOut}
         onContentSizeChange={onLaidOut}
         onScrollBeginDrag={onReaderInput}
-        onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
+        onScroll={({ nativeEvent }) => onScroll(nativeEvent)}
         scrollEventThrottle={30}
       />
     </View>
