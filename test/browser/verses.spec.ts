@@ -59,6 +59,32 @@ test('scrolling back from where a link opened moves evenly through the verses be
   }
 });
 
+test('what is on screen never jumps as tall verses above it are measured', async ({ page }) => {
+  await openApp(page, '/2/255', { translationIds: ['en-saheeh', 'ur-maududi'] });
+  await expect(verseRow(page, '2:254')).toContainText(quranJsonVerses('ur')['2:254']);
+  await expect(verseRow(page, '2:254')).toContainText(english['2:254']);
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, -50);
+
+  const jumps = await page.getByTestId('verse-list').evaluate(async (list) => {
+    const rowOnScreen = () => {
+      const row = document.elementFromPoint(200, 100).closest<HTMLElement>('[data-testid^="verse-2:"]');
+      return { verse: row?.dataset.testid, top: row?.getBoundingClientRect().top };
+    };
+    const found = [];
+    for (let frame = 0; frame < 300; frame++) {
+      list.scrollTop -= 40;
+      const before = rowOnScreen();
+      await new Promise(requestAnimationFrame);
+      const top = list.querySelector(`[data-testid="${before.verse}"]`)?.getBoundingClientRect().top;
+      if (!(Math.abs(top - before.top) < 2)) found.push({ ...before, to: top });
+    }
+    return found;
+  });
+  expect(jumps).toEqual([]);
+  await expect(page).toHaveURL(/\/2\/24\d$/);
+});
+
 test('a surah’s last verse stays in view when its translation arrives late', async ({ page }) => {
   await page.route('**/translations/**', (route) => setTimeout(() => route.continue(), 2500));
   await openApp(page, '/1/7', { translationIds: ['en-saheeh'], transSize: 28 });

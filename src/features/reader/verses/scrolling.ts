@@ -12,6 +12,8 @@ const QUIET_MS = 600;
 
 export interface Scrolling {
   offset: StoreApi<number>;
+  /** How far the verse being read has been moved by rows above it, in all. */
+  shift: StoreApi<number>;
   /** Where a verse's row begins in the list, once that is known. */
   topOf(verse: VerseKey): number | undefined;
   attach(list: FlashListRef<VerseKey> | null): (() => void) | undefined;
@@ -22,11 +24,14 @@ export interface Scrolling {
 
 /**
  * Holds the place's verse at the top of one surah's list while rows are measured and translations arrive, until the
- * reader scrolls. From then on the place follows the list.
+ * reader scrolls. From then on the place follows the list, and keeps still while rows above it are measured.
  */
 export function createScrolling(place: PlaceStore, verses: readonly VerseKey[], clock: ClockPort): Scrolling {
   const offset = createStore(() => 0);
+  const shift = createStore(() => 0);
+  let anchor: { verse: VerseKey; top?: number } | undefined;
   let list: FlashListRef<VerseKey> | null = null;
+  let reported = 0;
   let held = true;
   let quiet = false;
   let cancelQuiet: (() => void) | undefined;
@@ -62,16 +67,28 @@ export function createScrolling(place: PlaceStore, verses: readonly VerseKey[], 
     // The first verse comes with its surah's title.
     const top = verse === verses[0] ? 0 : topOf(verse);
     if (!held || top === undefined) return;
+    anchor = { verse, top };
     awaitQuiet();
-    list?.scrollToOffset({ offset: top, animated: false });
+    // A needless command could undo a scroll that the reader has begun and we have not heard of yet.
+    if (top !== offset.getState() || Math.abs(top - reported) > 1)
+      list?.scrollToOffset({ offset: top, animated: false });
     offset.setState(top);
     reportShown();
   }
 
+  // FlashList's own correction loses its place when a row above proves more than a screen taller than it guessed.
+  function keepStill(): void {
+    if (anchor?.top === undefined) return;
+    const moved = (topOf(anchor.verse) ?? anchor.top) - anchor.top;
+    anchor.top += moved;
+    for (const store of [offset, shift]) store.setState((before) => before + moved);
+  }
+
   return {
     offset,
+    shift,
     topOf,
-    onLaidOut: hold,
+    onLaidOut: () => (held ? hold() : keepStill()),
     attach(attached) {
       list = attached;
       const unsubscribe = place.subscribe(({ verse, jumps }, before) => {
@@ -95,11 +112,13 @@ export function createScrolling(place: PlaceStore, verses: readonly VerseKey[], 
       // A list that ends, or is given more room, stops short of its last verses by itself.
       const stoppedShort = y < offset.getState() && y + layoutMeasurement.height >= contentSize.height - 1;
       const strayed = !stoppedShort && Math.abs(y - offset.getState()) > 1;
-      offset.setState(y);
+      offset.setState((reported = y));
       if (held && !strayed) return;
       if (held && !quiet) return hold();
       held = false;
-      place.scrolled(verseAt(y + READING_LINE));
+      const verse = verseAt(y + READING_LINE);
+      anchor = { verse, top: topOf(verse) };
+      place.scrolled(verse);
       reportShown();
     },
   };

@@ -1,10 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { memo, useCallback, useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useStore } from 'zustand';
 import { surahOf, verseOf, versesOfSurah } from '../../../quran/verse-key';
 import { ListCell } from '../../../ui/list-cell';
-import { ListScroller } from '../../../ui/list-scroller';
 import { useTheme } from '../../../ui/theme';
 import { COLUMN_WIDTH, space } from '../../../ui/tokens';
 import { useAfter } from '../../../ui/use-after';
@@ -14,6 +13,7 @@ import { useServices, useSettings } from '../../common/services';
 import { useTransliterationWaiting } from '../../pronunciation/use-transliteration';
 import { useDrawable } from '../../verse/use-mushaf';
 import { useReader } from '../reader-context';
+import { Scroller } from './scroller';
 import { createScrolling } from './scrolling';
 import { SurahEnd, SurahStart } from './surah-ends';
 import { VerseRow } from './verse-row';
@@ -29,7 +29,8 @@ function SurahList({ surah, width, height }: Size & { surah: number }): ReactEle
     const all = versesOfSurah(surah);
     return { opening: place.getState().verse, verses: all, scrolling: createScrolling(place, all, clock) };
   });
-  const { attach, onLaidOut, onReaderInput, onScroll } = scrolling;
+  const { attach, shift, onLaidOut, onReaderInput, onScroll } = scrolling;
+  const scroller = useCallback((props: ScrollViewProps) => <Scroller {...props} shift={shift} />, [shift]);
   const { mushaf, retry } = useDrawable(opening);
   const waiting = useTransliterationWaiting(opening);
   const painted = useAfter(!!mushaf && !waiting, 200);
@@ -47,7 +48,8 @@ function SurahList({ surah, width, height }: Size & { surah: number }): ReactEle
     >
       <FlashList
         CellRendererComponent={ListCell}
-        renderScrollComponent={ListScroller}
+        renderScrollComponent={scroller}
+        maintainVisibleContentPosition={{ disabled: true }}
         ref={attach}
         testID="verse-list"
         data={verses}
