@@ -15,9 +15,8 @@ test('a screen reader goes through a page verse by verse, with named actions', a
   const { quranText, bookmark, device } = await read('/page/50');
   const verses = await within(await screen.findByTestId('mushaf-page-50')).findAllByRole('button');
   const texts = await Promise.all(PAGES.verses(50).map(quranText.verse));
-  expect(verses.map(({ props }) => props.accessibilityLabel)).toEqual(
-    texts.map((text, index) => `${text} ${index + 1}`),
-  );
+  const spoken = texts.map((text, index) => `${text} ${index + 1}`);
+  await waitFor(() => expect(verses.map(({ props }) => props.accessibilityLabel)).toEqual(spoken));
   expect(verses[0].props.accessibilityActions.map(({ label }) => label)).toEqual([
     'Play from here',
     'Bookmark',
