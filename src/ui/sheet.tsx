@@ -22,6 +22,14 @@ interface SheetProps {
 /** Tells a sheet that one nested in it has opened or closed. */
 const Cover = createContext<(covered: boolean) => void>(() => {});
 
+/** Lifting the finger whose long press opened a sheet would have a browser click what is now under it. */
+function ignoreEarlierTouch(): (() => void) | undefined {
+  if (Platform.OS !== 'web') return undefined;
+  const onLift = (event: Event): unknown => (event.target as Element).closest('[aria-modal]') ?? event.preventDefault();
+  document.addEventListener('touchend', onLift);
+  return () => document.removeEventListener('touchend', onLift);
+}
+
 /** A panel over the bottom of the screen, open while it is mounted. */
 export function Sheet({ title, onClose, children, footer, tall }: SheetProps): ReactElement {
   const { t } = useTranslation();
@@ -34,6 +42,7 @@ export function Sheet({ title, onClose, children, footer, tall }: SheetProps): R
     coverOuter(true);
     return () => coverOuter(false);
   }, [coverOuter]);
+  useEffect(ignoreEarlierTouch, []);
   return (
     // Not animated: iOS refuses to present a modal while another is still leaving, and one sheet often leads to the next.
     <Modal

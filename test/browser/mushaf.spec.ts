@@ -19,6 +19,34 @@ test.describe('by touch', () => {
       await expect(page).toHaveURL('/page/51');
     });
   }
+
+  test('a brisk flick turns one page', async ({ page, context }) => {
+    await openApp(page, '/page/39');
+    await expect(lines(page, 40).first()).toBeAttached();
+    const input = await context.newCDPSession(page);
+    const start = Date.now() / 1000;
+    for (let step = 0; step <= 10; step++) {
+      await input.send('Input.dispatchTouchEvent', {
+        type: step === 0 ? 'touchStart' : step < 10 ? 'touchMove' : 'touchEnd',
+        touchPoints: step < 10 ? [{ x: 60 + 30 * step, y: 400 }] : [],
+        timestamp: start + step * 0.008,
+      });
+    }
+    await page.waitForTimeout(1500);
+    await expectPage(page, 40);
+  });
+
+  test('lifting the finger after a long press chooses nothing in the sheet', async ({ page, context }) => {
+    await openApp(page, '/page/50');
+    await expectPage(page, 50);
+    const input = await context.newCDPSession(page);
+    await input.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 200, y: 600 }] });
+    await button(page, 'Copy').waitFor();
+    await input.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await page.waitForTimeout(500);
+    await button(page, 'Bookmark').tap({ timeout: 5000 });
+    await expect(page.locator('[aria-live]').getByText('Bookmarked')).toBeVisible();
+  });
 });
 
 test('keys and buttons turn pages, and stop at both covers', async ({ page }) => {
@@ -115,4 +143,15 @@ test('a reload keeps the exact verse, and a link to another page goes to its fir
   await page.goto('/page/295');
   await button(page, 'Show verse view').click();
   await expectAtTop(page, '18:16');
+});
+
+test('the place follows a page that scrolls, and turning the screen keeps it', async ({ page }) => {
+  await openApp(page, '/page/604', { largeText: true, arabicSize: 44 });
+  await page.getByTestId('mushaf-verse-113:1').evaluate((verse) => verse.scrollIntoView());
+  await page.waitForFunction(() => localStorage.getItem('bookmark').includes('113:1'));
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(page.getByTestId('mushaf-verse-113:1')).toBeInViewport();
+  await expect(page.getByTestId('mushaf-verse-112:1')).not.toBeInViewport();
+  await button(page, 'Show verse view').click();
+  await expect(page).toHaveURL('/113/1');
 });

@@ -44,6 +44,17 @@ export const openingMeasure = (lines: readonly PageLine[]): number =>
 export const versesOn = (row: Row | undefined): VerseKey[] =>
   row?.kind === 'text' ? [...new Set(row.line.tokens.map(({ key }) => key as VerseKey))] : [];
 
+/** Where a verse begins, if it is on the page. One that opens a surah comes with the title and basmala above it. */
+export function rowOfVerse(rows: readonly Row[], verse: VerseKey): number | undefined {
+  let row = rows.findIndex((each) => versesOn(each).includes(verse));
+  while (row > 0 && rows[row - 1].kind !== 'text') row--;
+  return row < 0 ? undefined : row;
+}
+
+/** The first verse from this row on. */
+export const verseAtRow = (rows: readonly Row[], row: number): VerseKey | undefined =>
+  versesOn(rows.find(({ kind }, index) => index >= row && kind === 'text'))[0];
+
 export const printedRows = (lines: readonly PageLine[], measure = MEASURE): Row[] =>
   lines.map((line) =>
     line.kind === 'text'

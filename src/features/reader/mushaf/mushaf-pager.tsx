@@ -1,7 +1,7 @@
 import ChevronLeft from '@lucide/icons/icons/chevron-left';
 import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { startTransition, useReducer, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../i18n/translation';
 import { IconButton } from '../../../ui/button';
 import { DirectionView } from '../../../ui/direction';
@@ -89,7 +89,12 @@ export function MushafPager(props: PagerProps): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  spread: { flexDirection: 'row-reverse', justifyContent: 'center' },
+  spread: {
+    flexDirection: 'row-reverse',
+    justifyContent: 'center',
+    // A browser would let one flick run through several pages.
+    ...Platform.select({ web: { scrollSnapAlign: 'start', scrollSnapStop: 'always' } }),
+  },
   previous: { position: 'absolute', bottom: 0, right: 0 },
   next: { position: 'absolute', bottom: 0, left: 0 },
 });
