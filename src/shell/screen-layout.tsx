@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useScreenFocus } from './use-screen-focus';
 
 function Layer({ children }: { children: ReactNode }): ReactElement {
   const focused = useIsFocused();
@@ -10,7 +11,11 @@ function Layer({ children }: { children: ReactNode }): ReactElement {
   // A browser keeps such a screen's layout, and passes over it when it paints, and for keys and screen readers.
   const covered = Platform.OS === 'web' && !focused;
   return (
-    <View aria-hidden={covered} style={[StyleSheet.absoluteFill, covered && styles.covered]}>
+    <View
+      ref={useScreenFocus(focused)}
+      aria-hidden={covered}
+      style={[StyleSheet.absoluteFill, covered && styles.covered]}
+    >
       {seen && children}
     </View>
   );

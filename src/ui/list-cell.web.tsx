@@ -1,5 +1,6 @@
 import { useEffect, type ComponentRef, type ReactElement, type RefObject } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { focusScrollerOf } from './focus-scroller';
 
 const AT_REST_MS = 400;
 const timers = new WeakMap<Element, ReturnType<typeof setTimeout>>();
@@ -32,8 +33,11 @@ export function ListCell({
   ...props
 }: ViewProps & { index: number; ref: RefObject<ComponentRef<typeof View>> }): ReactElement {
   useEffect(() => {
-    const list = (ref.current as unknown as Element | null)?.parentElement;
+    const cell = ref.current as unknown as Element | null;
+    const list = cell?.parentElement;
     if (!list) return;
+    // Otherwise Enter would act on the row that the cell now shows.
+    if (cell.contains(document.activeElement)) focusScrollerOf(cell);
     clearTimeout(timers.get(list));
     timers.set(list, setTimeout(sortCells, list.querySelector(':focus-visible') ? 0 : AT_REST_MS, list));
   }, [index, ref]);

@@ -14,14 +14,11 @@ function isTaken({ key, target, altKey, ctrlKey, metaKey }: KeyboardEvent): bool
   );
 }
 
-/** Keyboard shortcuts for the focused screen, by `KeyboardEvent.key`. React Native reports no keys on phones. */
-export function useKeys(actions: Readonly<Partial<Record<string, () => void>>>): void {
+/** Hears the keys that are the focused screen's. React Native reports none on phones. */
+function useKeyListener(listener: (event: KeyboardEvent) => void): void {
   const focused = useIsFocused();
   const onKey = useEffectEvent((event: KeyboardEvent) => {
-    const action = actions[event.key];
-    if (!action || isTaken(event)) return;
-    event.preventDefault();
-    action();
+    if (!isTaken(event)) listener(event);
   });
   useEffect(() => {
     if (Platform.OS !== 'web' || !focused) return;
@@ -29,4 +26,21 @@ export function useKeys(actions: Readonly<Partial<Record<string, () => void>>>):
     document.addEventListener('keydown', listener);
     return () => document.removeEventListener('keydown', listener);
   }, [focused]);
+}
+
+/** Keyboard shortcuts, by `KeyboardEvent.key`. */
+export function useKeys(actions: Readonly<Partial<Record<string, () => void>>>): void {
+  useKeyListener((event) => {
+    const action = actions[event.key];
+    if (!action) return;
+    event.preventDefault();
+    action();
+  });
+}
+
+const SCROLL_KEYS = ['ArrowDown', 'ArrowUp', 'PageDown', 'PageUp', 'Home', 'End'];
+
+/** Calls back before the browser scrolls for a key. */
+export function useScrollKeys(onScrollKey: () => void): void {
+  useKeyListener(({ key }) => SCROLL_KEYS.includes(key) && onScrollKey());
 }

@@ -1,9 +1,9 @@
 import type { ComponentRef, Ref } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
-import type { StoreApi } from 'zustand';
+import type { Scrolling } from './scrolling';
 
 export interface ScrollerProps extends ScrollViewProps {
   ref?: Ref<ComponentRef<typeof ScrollView>>;
-  /** How far the rows on screen have moved in the content, in all. The view moves with them, so that they seem still. */
-  shift: StoreApi<number>;
+  /** The view moves by its `shift`, so that the rows on screen seem still. */
+  scrolling: Scrolling;
 }

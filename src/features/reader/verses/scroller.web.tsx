@@ -16,6 +16,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import type { ScrollerProps } from './scroller-props';
+import { enterInView } from './tab-entry';
 
 /** The list may fall two of these behind the screen, which is less than it draws ahead. */
 const STEP = 250;
@@ -35,7 +36,7 @@ const eventOf = ({ scrollTop, scrollHeight, clientHeight }: Scrolled): NativeSyn
  * The verse list's scroll view. The rows that scrolling brings are rendered in slices, between frames. Where frames
  * leave too little time for that, they are rendered at once, since a late frame is better than a blank one.
  */
-export function Scroller({ shift, onScroll, ref, ...props }: ScrollerProps): ReactElement {
+export function Scroller({ scrolling: { offset, shift }, onScroll, ref, ...props }: ScrollerProps): ReactElement {
   const view = useRef<Scrolled>(null);
   useImperativeHandle(ref, () => view.current as Scrolled, []);
   const keepUp = useEffectEvent((by: number) => {
@@ -58,7 +59,15 @@ export function Scroller({ shift, onScroll, ref, ...props }: ScrollerProps): Rea
     if (keepingUp) startTransition(report);
     else report();
   };
-  return <ScrollView {...props} ref={view} onScroll={follow} style={styles.unanchored} />;
+  return (
+    <ScrollView
+      {...props}
+      onFocus={(event) => enterInView(event as unknown as FocusEvent, offset.getState())}
+      ref={view}
+      onScroll={follow}
+      style={styles.unanchored}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ unanchored: { overflowAnchor: 'none' } as ViewStyle });

@@ -6,7 +6,7 @@ import type { PlaceStore } from '../../../core/reading/place';
 import { verseOf, type VerseKey } from '../../../quran/verse-key';
 
 /** The verse being read is the one this far below the top, so that a sliver of the one above does not count. */
-const READING_LINE = 40;
+export const READING_LINE = 40;
 /** A scroll this long after the rows last moved is the reader's even without a touch, as from a screen reader. */
 const QUIET_MS = 600;
 

@@ -10,6 +10,7 @@ import { useAfter } from '../../../ui/use-after';
 import type { Size } from '../../../ui/use-size';
 import { NotLoaded } from '../../common/not-loaded';
 import { useServices, useSettings } from '../../common/services';
+import { useKeys, useScrollKeys } from '../../common/use-keys';
 import { useTransliterationWaiting } from '../../pronunciation/use-transliteration';
 import { useDrawable } from '../../verse/use-mushaf';
 import { useReader } from '../reader-context';
@@ -29,8 +30,11 @@ function SurahList({ surah, width, height }: Size & { surah: number }): ReactEle
     const all = versesOfSurah(surah);
     return { opening: place.getState().verse, verses: all, scrolling: createScrolling(place, all, clock) };
   });
-  const { attach, shift, onLaidOut, onReaderInput, onScroll } = scrolling;
-  const scroller = useCallback((props: ScrollViewProps) => <Scroller {...props} shift={shift} />, [shift]);
+  const { attach, onLaidOut, onReaderInput, onScroll } = scrolling;
+  const scroller = useCallback((props: ScrollViewProps) => <Scroller {...props} scrolling={scrolling} />, [scrolling]);
+  useScrollKeys(onReaderInput);
+  // A browser's own End would stop where the list has guessed that it ends.
+  useKeys({ Home: () => place.goTo(verses[0]), End: () => place.goTo(verses[verses.length - 1]) });
   const { mushaf, retry } = useDrawable(opening);
   const waiting = useTransliterationWaiting(opening);
   const painted = useAfter(!!mushaf && !waiting, 200);
