@@ -2,7 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useStore } from 'zustand';
-import { surahOf, verseOf, versesOfSurah } from '../../../quran/verse-key';
+import { PAGES } from '../../../quran/divisions';
+import { surahOf, verseOf, versesOfSurah, type VerseKey } from '../../../quran/verse-key';
 import { ListCell } from '../../../ui/list-cell';
 import { useTheme } from '../../../ui/theme';
 import { COLUMN_WIDTH, space } from '../../../ui/tokens';
@@ -22,6 +23,16 @@ import { VerseRow } from './verse-row';
 const MOST_ROWS_SHOWN = 12;
 /** Enough for a fling to find its rows drawn. */
 const DRAW_DISTANCE = 800;
+
+/** Loads the next juz before its first row is due, which a fling would not wait for. */
+function Ahead({ verses }: { verses: readonly VerseKey[] }): null {
+  const ahead = useStore(useReader().place, ({ verse }) =>
+    PAGES.firstVerse(PAGES.of(verses[verseOf(verse) + MOST_ROWS_SHOWN] ?? verses[verses.length - 1])),
+  );
+  useDrawable(ahead);
+  useTransliterationWaiting(ahead);
+  return null;
+}
 
 function SurahList({ surah, width, height }: Size & { surah: number }): ReactElement {
   const { clock } = useServices();
@@ -48,7 +59,7 @@ function SurahList({ surah, width, height }: Size & { surah: number }): ReactEle
     <View
       style={styles.fill}
       onTouchMove={onReaderInput}
-      {...(Platform.OS === 'web' && { onWheel: onReaderInput, onKeyDown: onReaderInput })}
+      {...(Platform.OS === 'web' && { onWheel: onReaderInput, onMouseDown: onReaderInput, onKeyDown: onReaderInput })}
     >
       <FlashList
         CellRendererComponent={ListCell}
@@ -78,6 +89,7 @@ function SurahList({ surah, width, height }: Size & { surah: number }): ReactEle
         onScroll={({ nativeEvent }) => onScroll(nativeEvent)}
         scrollEventThrottle={30}
       />
+      {painted && <Ahead verses={verses} />}
     </View>
   );
 }
