@@ -1,12 +1,6 @@
-import {
-  AndroidConfig,
-  CodeGenerator,
-  withAndroidManifest,
-  withAppDelegate,
-  withPlugins,
-  type ConfigPlugin,
-} from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, withPlugins, type ConfigPlugin } from 'expo/config-plugins';
 import { LANGUAGES } from '../src/i18n/languages';
+import { withLaunchCode } from './with-launch-code';
 
 /** iOS shows its own text, such as Copy and Paste, only in the languages that an app declares. */
 const supportedLocales = { ios: LANGUAGES.map(({ code }) => code) };
@@ -19,16 +13,9 @@ const withMirroredAndroidViews: ConfigPlugin = (config) =>
 
 /** A style does not reach the UISlider inside the library's view, which iOS mirrors in a declared right-to-left language. */
 const withUnmirroredIosSliders: ConfigPlugin = (config) =>
-  withAppDelegate(config, (mod) => {
-    mod.modResults.contents = CodeGenerator.mergeContents({
-      src: mod.modResults.contents,
-      newSrc: '    UISlider.appearance().semanticContentAttribute = .forceLeftToRight',
-      anchor: /return super\.application\(application, didFinishLaunchingWithOptions/,
-      offset: 0,
-      tag: 'direction-by-style',
-      comment: '//',
-    }).contents;
-    return mod;
+  withLaunchCode(config, {
+    tag: 'direction-by-style',
+    swift: '    UISlider.appearance().semanticContentAttribute = .forceLeftToRight',
   });
 
 /**

@@ -1,8 +1,6 @@
 import {
   AndroidConfig,
-  CodeGenerator,
   withAndroidManifest,
-  withAppDelegate,
   withDangerousMod,
   withInfoPlist,
   withPlugins,
@@ -11,6 +9,7 @@ import {
 } from 'expo/config-plugins';
 import { join } from 'node:path';
 import { DOWNLOADS_FOLDER } from '../src/core/ports/files';
+import { withLaunchCode } from './with-launch-code';
 
 const RULES = 'data_extraction_rules';
 
@@ -52,17 +51,7 @@ const EXCLUDE_DOWNLOADS = `    var downloads = FileManager.default.urls(for: .do
 
 /** iOS backs up Documents, and expo-file-system cannot exclude a folder, so the app does at each launch. */
 const withDownloadsExcluded: ConfigPlugin = (config) =>
-  withAppDelegate(config, (mod) => {
-    mod.modResults.contents = CodeGenerator.mergeContents({
-      src: mod.modResults.contents,
-      newSrc: EXCLUDE_DOWNLOADS,
-      anchor: /return super\.application\(application, didFinishLaunchingWithOptions/,
-      offset: 0,
-      tag: 'no-cloud-backup',
-      comment: '//',
-    }).contents;
-    return mod;
-  });
+  withLaunchCode(config, { tag: 'no-cloud-backup', swift: EXCLUDE_DOWNLOADS });
 
 /** Keeps records and downloads on the device. Readers move to a new phone with the app's own backup file. */
 const withNoCloudBackup: ConfigPlugin = (config) =>
