@@ -1,8 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
-import { AppState, Linking } from 'react-native';
+import { Appearance, AppState, Linking } from 'react-native';
 import type { DevicePort } from '../core/ports/device';
+import { showScheme } from './scheme';
 import { toast } from './toast';
 
 let wakeLocks = 0;
@@ -19,6 +20,12 @@ export const device: DevicePort = {
     const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
     return () => subscription.remove();
   },
+  isDark: () => Appearance.getColorScheme() === 'dark',
+  onSchemeChange(listener) {
+    const subscription = Appearance.addChangeListener(listener);
+    return () => subscription.remove();
+  },
+  showScheme,
   keepAwake() {
     const tag = `reader-${wakeLocks++}`;
     // A browser may refuse the lock, as on a low battery, and reading goes on without it.

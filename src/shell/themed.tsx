@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, useColorScheme } from 'react-native';
-import { useSettings } from '../features/common/services';
+import { useEffect, useMemo, useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useServices, useSettings } from '../features/common/services';
 import { matchLanguage } from '../i18n/languages';
 import { useTranslation } from '../i18n/translation';
 import { DirectionView } from '../ui/direction';
@@ -23,9 +23,10 @@ function useReduceMotion(): boolean {
 /** Turns the settings and the interface language into the theme. */
 export function Themed({ children }: { children: ReactNode }): ReactElement {
   const { language } = useTranslation();
-  const system = useColorScheme();
+  const { device } = useServices();
+  const systemDark = useSyncExternalStore(device.onSchemeChange, device.isDark);
   const chosen = useSettings((settings) => settings.theme);
-  const dark = (chosen === 'system' ? system : chosen) === 'dark';
+  const dark = chosen === 'system' ? systemDark : chosen === 'dark';
   const palette = useSettings(
     (settings) => PALETTE_NAMES.find((name) => name === settings.palette) ?? PALETTE_NAMES[0],
   );
@@ -45,7 +46,8 @@ export function Themed({ children }: { children: ReactNode }): ReactElement {
       reduceMotion,
     };
   }, [palette, dark, language, fontFamily, reduceMotion]);
-  useEffect(() => dressWindow(theme, chosen), [theme, chosen]);
+  useEffect(() => dressWindow(theme), [theme]);
+  useEffect(() => device.showScheme(chosen, dark), [device, chosen, dark]);
 
   return (
     <ThemeContext value={theme}>

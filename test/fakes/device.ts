@@ -18,6 +18,9 @@ export function fakeDevice({ languages = ['en-GB'], link = null as string | null
       activeListeners.add(listener);
       return () => void activeListeners.delete(listener);
     },
+    isDark: () => false,
+    onSchemeChange: () => () => {},
+    showScheme() {},
     keepAwake() {
       device.wakeLocks++;
       return () => void device.wakeLocks--;
